@@ -1,0 +1,1 @@
+export { createHealthKitSource as createHealthSource } from './createHealthKitSource';
