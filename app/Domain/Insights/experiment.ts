@@ -1,0 +1,27 @@
+import { type DateRange, shiftDate } from '@Domain/Time/localDate';
+import { idSchema, localDateSchema } from '@Domain/Validation/fields';
+import * as z from 'zod';
+
+export const EXPERIMENT_METRICS = ['bodyBattery', 'focusMin', 'sleepMin'] as const;
+export const MAX_CHANGE_LENGTH = 80;
+export const MAX_HYPOTHESIS_LENGTH = 160;
+
+export const experimentInputSchema = z.object({
+  change: z.string().trim().min(1).max(MAX_CHANGE_LENGTH),
+  hypothesis: z.string().trim().min(1).max(MAX_HYPOTHESIS_LENGTH),
+  metric: z.enum(EXPERIMENT_METRICS),
+  start: localDateSchema,
+  days: z.int().min(7).max(28),
+});
+export type ExperimentInput = z.infer<typeof experimentInputSchema>;
+
+export const experimentSchema = experimentInputSchema.extend({
+  id: idSchema,
+  status: z.enum(['running', 'done', 'cancelled']),
+});
+export type Experiment = z.infer<typeof experimentSchema>;
+
+/** Returns the experiment's days preceded by an equally long baseline. */
+export function getComparisonRange({ start, days }: ExperimentInput): DateRange {
+  return { firstDate: shiftDate(start, -days), lastDate: shiftDate(start, days - 1) };
+}

@@ -1,0 +1,114 @@
+import { type Block, isOpen } from '@Domain/Plan/block';
+import type { Settings } from '@Domain/Settings/settings';
+import { parseClockTime } from '@Domain/Time/clockTime';
+import { type DayFrame, resolveClockTime } from '@Domain/Time/dayFrame';
+import { containsPoint, type Interval } from '@Domain/Time/interval';
+import { getWeekday } from '@Domain/Time/localDate';
+import { roundToStep } from '@Domain/Time/rounding';
+import { toInstantMs } from '@Domain/Time/timeZone';
+import { DAY_MIN, HOUR_MIN, MINUTE_MS } from '@Domain/Time/units';
+import { range, sortBy } from 'es-toolkit';
+
+/** iOS keeps at most 64 pending notifications. */
+export const MAX_REMINDER_COUNT = 60;
+const DATED_SHUTDOWN_DAY_COUNT = 30;
+const ENERGY_PROMPT_DAY_COUNT = 7;
+/** Two prompts for each weekday as shares of the waking day, so that a week samples every hour. */
+const ENERGY_PROMPT_SHARES = [
+  [0.3, 0.65],
+  [0.2, 0.5],
+  [0.35, 0.7],
+  [0.25, 0.55],
+  [0.45, 0.8],
+  [0.15, 0.6],
+  [0.4, 0.75],
+];
+
+export type ReminderKind = 'shutdown' | 'blockStart' | 'focusEnd' | 'energyPrompt';
+
+interface DatedReminder {
+  kind: ReminderKind;
+  block?: Block;
+  trigger: { type: 'date'; instantMs: number };
+}
+
+export type Reminder =
+  | DatedReminder
+  | {
+      kind: 'shutdown';
+      block?: undefined;
+      trigger: { type: 'daily'; hour: number; minute: number };
+    };
+
+export interface ReminderInput {
+  nowMs: number;
+  today: DayFrame;
+  settings: Settings;
+  upcomingBlocks: Block[];
+  /** The time that the current or the latest Focus session covers, in epoch milliseconds. */
+  focusInterval: Interval | null;
+  isFocusRunning: boolean;
+}
+
+function createDatedReminder(kind: ReminderKind, instantMs: number, block?: Block): DatedReminder {
+  return { kind, block, trigger: { type: 'date', instantMs } };
+}
+
+/** A daily trigger cannot skip a day, so dated ones stand in while Focus covers an occurrence. */
+function planShutdownReminders({
+  nowMs,
+  today,
+  settings,
+  focusInterval,
+}: ReminderInput): Reminder[] {
+  const clockMin = parseClockTime(settings.shutdownTime);
+  const daily: Reminder = {
+    kind: 'shutdown',
+    trigger: { type: 'daily', hour: Math.floor(clockMin / HOUR_MIN), minute: clockMin % HOUR_MIN },
+  };
+  if (focusInterval === null) return [daily];
+
+  const shutdownMin = resolveClockTime(today, settings.shutdownTime);
+  const occurrencesMs = range(-1, DATED_SHUTDOWN_DAY_COUNT).map((dayOffset) =>
+    toInstantMs(today, shutdownMin + dayOffset * DAY_MIN),
+  );
+  const coveredMs = occurrencesMs.find((instantMs) => containsPoint(focusInterval, instantMs));
+  const deferredMs = focusInterval.end + MINUTE_MS;
+  if (coveredMs === undefined || deferredMs <= nowMs) return [daily];
+
+  const deferred = createDatedReminder('shutdown', deferredMs);
+  if (coveredMs + MINUTE_MS <= nowMs) return [deferred, daily];
+  const laterMs = occurrencesMs.filter((instantMs) => instantMs > deferredMs);
+  return [deferred, ...laterMs.map((instantMs) => createDatedReminder('shutdown', instantMs))];
+}
+
+function planEnergyPrompts(today: DayFrame): DatedReminder[] {
+  const weekday = getWeekday(today.date);
+  return range(ENERGY_PROMPT_DAY_COUNT).flatMap((dayOffset) =>
+    ENERGY_PROMPT_SHARES[(weekday + dayOffset) % 7].map((share) => {
+      const minute = roundToStep(today.wakeMin + share * (today.bedtimeMin - today.wakeMin), 5);
+      return createDatedReminder('energyPrompt', toInstantMs(today, minute + dayOffset * DAY_MIN));
+    }),
+  );
+}
+
+/** Returns every notification that should be pending. */
+export function planReminders(input: ReminderInput): Reminder[] {
+  const { nowMs, settings, focusInterval } = input;
+  const blocks = settings.blockRemindersEnabled ? input.upcomingBlocks.filter(isOpen) : [];
+  const optionalReminders = [
+    ...blocks.map((block) => createDatedReminder('blockStart', Date.parse(block.start), block)),
+    ...(settings.energyPromptsEnabled ? planEnergyPrompts(input.today) : []),
+  ].filter(
+    ({ trigger: { instantMs } }) =>
+      instantMs > nowMs && !(focusInterval && containsPoint(focusInterval, instantMs)),
+  );
+
+  return [
+    ...(focusInterval && input.isFocusRunning
+      ? [createDatedReminder('focusEnd', focusInterval.end)]
+      : []),
+    ...planShutdownReminders(input),
+    ...sortBy(optionalReminders, [({ trigger }) => trigger.instantMs]),
+  ].slice(0, MAX_REMINDER_COUNT);
+}

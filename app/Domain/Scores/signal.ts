@@ -1,0 +1,96 @@
+import { calculateIntakeTotals } from '@Domain/Intake/intakeTotals';
+import { isMissed, isOpen } from '@Domain/Plan/block';
+import { resolveClockTime } from '@Domain/Time/dayFrame';
+import { containsPoint, type Interval } from '@Domain/Time/interval';
+import { toDayMinute } from '@Domain/Time/timeZone';
+import { HOUR_MIN, HOUR_MS } from '@Domain/Time/units';
+
+import { calculateBodyBattery } from './bodyBattery';
+import type { DayRecords } from './dayRecords';
+import { hasLowHrv, hasShortSleep } from './recovery';
+
+const LOW_BATTERY_THRESHOLD = 30;
+const WATER_SHORTFALL_SHARE = 0.3;
+// A warning gives way after these periods, so that it does not hide every tip for the whole day.
+const RECOVERY_WARNING_MIN = 3 * HOUR_MIN;
+const CAFFEINE_WARNING_MS = 2 * HOUR_MS;
+
+export type SignalName =
+  | 'lateCaffeine'
+  | 'overCap'
+  | 'lowHrv'
+  | 'shortSleep'
+  | 'sleepTime'
+  | 'windDown'
+  | 'missedBlocks'
+  | 'lowBattery'
+  | 'peakSoon'
+  | 'peakNow'
+  | 'lastCoffee'
+  | 'behindOnWater'
+  | 'dipNow'
+  | 'allDone'
+  | 'steady';
+
+export interface SignalInput {
+  day: DayRecords;
+  nowMs: number;
+  peak: Interval;
+  dip: Interval | null;
+}
+
+function selectFirstMatch(rules: [SignalName, boolean][]): SignalName {
+  return rules.find(([, applies]) => applies)?.[0] ?? 'steady';
+}
+
+/** Picks Home's line: the first rule that applies, with warnings before tips. */
+export function selectSignal({ day, nowMs, peak, dip }: SignalInput): SignalName {
+  const { frame, goals, recovery, blocks, intakeLogs } = day;
+  const nowMin = toDayMinute(frame, nowMs);
+  const isWithinHourBefore = (minute: number) => nowMin >= minute - HOUR_MIN && nowMin < minute;
+  const intake = calculateIntakeTotals(intakeLogs, goals, frame);
+  const hadRecentCaffeine = intakeLogs.some(
+    ({ kind, ts }) => kind === 'caffeine' && nowMs - Date.parse(ts) < CAFFEINE_WARNING_MS,
+  );
+  const isMorning = nowMin < frame.wakeMin + RECOVERY_WARNING_MIN;
+  const dayShare = (nowMin - frame.wakeMin) / (frame.bedtimeMin - frame.wakeMin);
+
+  return selectFirstMatch([
+    ['lateCaffeine', hadRecentCaffeine && intake.hasLateCaffeine],
+    ['overCap', hadRecentCaffeine && intake.isOverCap],
+    ['sleepTime', nowMin >= frame.bedtimeMin || nowMin < frame.wakeMin - 2 * HOUR_MIN],
+    ['lowHrv', isMorning && hasLowHrv(recovery)],
+    ['shortSleep', isMorning && hasShortSleep(recovery)],
+    ['windDown', nowMin >= frame.bedtimeMin - 2 * HOUR_MIN],
+    ['missedBlocks', blocks.some((block) => isMissed(block, nowMs))],
+    [
+      'lowBattery',
+      calculateBodyBattery(recovery, blocks, nowMs).currentValue < LOW_BATTERY_THRESHOLD,
+    ],
+    ['peakSoon', isWithinHourBefore(peak.start)],
+    ['peakNow', containsPoint(peak, nowMin)],
+    [
+      'lastCoffee',
+      intake.caffeineMg > 0 &&
+        intake.caffeineMg < goals.caffeineCapMg &&
+        isWithinHourBefore(resolveClockTime(frame, goals.caffeineCutoff)),
+    ],
+    ['behindOnWater', dayShare - intake.waterMl / goals.waterGoalMl > WATER_SHORTFALL_SHARE],
+    ['dipNow', dip !== null && containsPoint(dip, nowMin)],
+    [
+      'allDone',
+      blocks.some(({ done }) => done) && !blocks.some((block) => isOpen(block) && !block.replanned),
+    ],
+  ]);
+}
+
+/** Picks the signal that history keeps for a whole day. */
+export function selectDaySignal({ intakeLogs, goals, frame, recovery }: DayRecords): SignalName {
+  const intake = calculateIntakeTotals(intakeLogs, goals, frame);
+  return selectFirstMatch([
+    ['lateCaffeine', intake.hasLateCaffeine],
+    ['overCap', intake.isOverCap],
+    ['lowHrv', hasLowHrv(recovery)],
+    ['shortSleep', hasShortSleep(recovery)],
+  ]);
+}
