@@ -58,11 +58,10 @@ export const deviceCalendar: CalendarSource = {
 
   async listCalendars() {
     const calendars = await listVisibleCalendars();
-    return calendars.map(({ id, title, source, color }) => ({
+    return calendars.map(({ id, title, source }) => ({
       id,
       title,
       accountName: source?.name ?? '',
-      color: color ?? null,
     }));
   },
 

@@ -1,0 +1,13 @@
+import type { Database } from '@Database/database';
+import { autopilotRuns } from '@Database/schema';
+import { createRangeQuery, createUpsert } from '@Database/statements';
+import { isNotNull } from 'drizzle-orm';
+
+export const autopilotRunRepository = {
+  listInRange: createRangeQuery(autopilotRuns, autopilotRuns.ts),
+  save: createUpsert(autopilotRuns, autopilotRuns.id),
+
+  clearEdits(database: Database) {
+    database.update(autopilotRuns).set({ edit: null }).where(isNotNull(autopilotRuns.edit)).run();
+  },
+};

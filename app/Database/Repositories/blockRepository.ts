@@ -1,0 +1,26 @@
+import type { Database } from '@Database/database';
+import { blocks, tasks } from '@Database/schema';
+import { createDelete, createRangeQuery, createUpsert } from '@Database/statements';
+import { eq, inArray, isNull } from 'drizzle-orm';
+
+export const blockRepository = {
+  listInRange: createRangeQuery(blocks, blocks.start),
+  save: createUpsert(blocks, blocks.id),
+  deleteById: createDelete(blocks, blocks.id),
+
+  listByTask: (database: Database, taskId: string) =>
+    database.select().from(blocks).where(eq(blocks.taskId, taskId)).orderBy(blocks.start).all(),
+
+  listByOpenTasks(database: Database) {
+    const openTaskIds = database
+      .select({ id: tasks.id })
+      .from(tasks)
+      .where(isNull(tasks.completedAt));
+    return database
+      .select()
+      .from(blocks)
+      .where(inArray(blocks.taskId, openTaskIds))
+      .orderBy(blocks.start)
+      .all();
+  },
+};

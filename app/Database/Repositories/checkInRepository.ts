@@ -1,0 +1,8 @@
+import { checkIns } from '@Database/schema';
+import { createFindQuery, createRangeQuery, createUpsert } from '@Database/statements';
+
+export const checkInRepository = {
+  findByDate: createFindQuery(checkIns, checkIns.date),
+  listInRange: createRangeQuery(checkIns),
+  save: createUpsert(checkIns, checkIns.id),
+};

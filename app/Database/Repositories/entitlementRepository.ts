@@ -1,0 +1,10 @@
+import type { Database } from '@Database/database';
+import { entitlement } from '@Database/schema';
+import { createFindQuery, createUpsert } from '@Database/statements';
+
+const findById = createFindQuery(entitlement, entitlement.id);
+
+export const entitlementRepository = {
+  find: (database: Database) => findById(database, 1),
+  save: createUpsert(entitlement, entitlement.id),
+};

@@ -1,0 +1,8 @@
+import { experiments } from '@Database/schema';
+import { createDelete, createListQuery, createUpsert } from '@Database/statements';
+
+export const experimentRepository = {
+  listAll: createListQuery(experiments, experiments.start),
+  save: createUpsert(experiments, experiments.id),
+  deleteById: createDelete(experiments, experiments.id),
+};

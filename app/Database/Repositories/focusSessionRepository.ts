@@ -1,0 +1,7 @@
+import { focusSessions } from '@Database/schema';
+import { createRangeQuery, createUpsert } from '@Database/statements';
+
+export const focusSessionRepository = {
+  listInRange: createRangeQuery(focusSessions, focusSessions.start),
+  save: createUpsert(focusSessions, focusSessions.id),
+};

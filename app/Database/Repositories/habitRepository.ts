@@ -1,0 +1,9 @@
+import { habits } from '@Database/schema';
+import { createDelete, createFindQuery, createListQuery, createUpsert } from '@Database/statements';
+
+export const habitRepository = {
+  listAll: createListQuery(habits, habits.createdAt),
+  findById: createFindQuery(habits, habits.id),
+  save: createUpsert(habits, habits.id),
+  deleteById: createDelete(habits, habits.id),
+};

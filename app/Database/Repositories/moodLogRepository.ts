@@ -1,0 +1,8 @@
+import { moodLogs } from '@Database/schema';
+import { createDelete, createRangeQuery, createUpsert } from '@Database/statements';
+
+export const moodLogRepository = {
+  listInRange: createRangeQuery(moodLogs, moodLogs.ts),
+  save: createUpsert(moodLogs, moodLogs.id),
+  deleteById: createDelete(moodLogs, moodLogs.id),
+};

@@ -1,0 +1,9 @@
+import { routines } from '@Database/schema';
+import { createDelete, createFindQuery, createListQuery, createUpsert } from '@Database/statements';
+
+export const routineRepository = {
+  listAll: createListQuery(routines, routines.id),
+  findById: createFindQuery(routines, routines.id),
+  save: createUpsert(routines, routines.id),
+  deleteById: createDelete(routines, routines.id),
+};

@@ -1,0 +1,10 @@
+import type { Database } from '@Database/database';
+import { settings } from '@Database/schema';
+import { createFindQuery, createUpsert } from '@Database/statements';
+
+const findById = createFindQuery(settings, settings.id);
+
+export const settingsRepository = {
+  find: (database: Database) => findById(database, 1),
+  save: createUpsert(settings, settings.id),
+};

@@ -1,0 +1,31 @@
+import type { Database } from '@Database/database';
+import { tasks } from '@Database/schema';
+import { createDelete, createFindQuery, createUpsert } from '@Database/statements';
+import { count, desc, isNotNull, isNull, sql } from 'drizzle-orm';
+
+export const taskRepository = {
+  findById: createFindQuery(tasks, tasks.id),
+  save: createUpsert(tasks, tasks.id),
+  deleteById: createDelete(tasks, tasks.id),
+
+  listOpen: (database: Database) =>
+    database
+      .select()
+      .from(tasks)
+      .where(isNull(tasks.completedAt))
+      .orderBy(sql`rowid`)
+      .all(),
+
+  countOpen: (database: Database) =>
+    database.select({ rowCount: count() }).from(tasks).where(isNull(tasks.completedAt)).all()[0]
+      .rowCount,
+
+  listLatestCompleted: (database: Database, limit: number) =>
+    database
+      .select()
+      .from(tasks)
+      .where(isNotNull(tasks.completedAt))
+      .orderBy(desc(tasks.completedAt))
+      .limit(limit)
+      .all(),
+};

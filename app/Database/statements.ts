@@ -1,0 +1,100 @@
+import type { DateRange } from '@Domain/Time/localDate';
+import { between, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { mapValues, memoize } from 'es-toolkit';
+
+import type { Database } from './database';
+
+// Building a statement costs drizzle more than SQLite needs to run it, so each is built once per database.
+
+type Row<Table extends SQLiteTable> = Table['$inferSelect'];
+
+function createPlaceholders(table: SQLiteTable) {
+  return mapValues(getTableColumns(table), (_, name) => sql.placeholder(name));
+}
+
+/** Rows with equal `orderColumn` stay in insertion order. */
+export function createListQuery<Table extends SQLiteTable>(
+  table: Table,
+  orderColumn: SQLiteColumn,
+) {
+  const getStatement = memoize((database: Database) =>
+    database
+      .select()
+      .from<SQLiteTable>(table)
+      .orderBy(orderColumn, sql`rowid`)
+      .prepare(),
+  );
+  return (database: Database) => getStatement(database).all() as Row<Table>[];
+}
+
+export function createRangeQuery<Table extends SQLiteTable & { date: SQLiteColumn }>(
+  table: Table,
+  orderColumn: SQLiteColumn = table.date,
+) {
+  const getStatement = memoize((database: Database) =>
+    database
+      .select()
+      .from<SQLiteTable>(table)
+      .where(between(table.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')))
+      .orderBy(orderColumn)
+      .prepare(),
+  );
+  return (database: Database, range: DateRange) =>
+    getStatement(database).all({ ...range }) as Row<Table>[];
+}
+
+export function createFindQuery<Table extends SQLiteTable>(table: Table, keyColumn: SQLiteColumn) {
+  const getStatement = memoize((database: Database) =>
+    database
+      .select()
+      .from<SQLiteTable>(table)
+      .where(eq(keyColumn, sql.placeholder('key')))
+      .prepare(),
+  );
+  return (database: Database, key: string | number) =>
+    (getStatement(database).all({ key }).at(0) ?? null) as Row<Table> | null;
+}
+
+export function createUpsert<Table extends SQLiteTable>(
+  table: Table,
+  ...keyColumns: SQLiteColumn[]
+) {
+  const getStatement = memoize((database: Database) =>
+    database
+      .insert<SQLiteTable>(table)
+      .values(createPlaceholders(table))
+      .onConflictDoUpdate({
+        target: keyColumns,
+        set: mapValues(
+          getTableColumns<SQLiteTable>(table),
+          ({ name }) => sql`excluded.${sql.identifier(name)}`,
+        ),
+      })
+      .prepare(),
+  );
+  return (database: Database, row: Row<Table>) => {
+    getStatement(database).run(row);
+  };
+}
+
+export function createInsertIfMissing(table: SQLiteTable) {
+  const getStatement = memoize((database: Database) =>
+    database.insert(table).values(createPlaceholders(table)).onConflictDoNothing().prepare(),
+  );
+  return (database: Database, row: object) => {
+    getStatement(database).run(row as Record<string, unknown>);
+  };
+}
+
+export function createDelete(table: SQLiteTable, keyColumn: SQLiteColumn) {
+  const getStatement = memoize((database: Database) =>
+    database
+      .delete(table)
+      .where(eq(keyColumn, sql.placeholder('key')))
+      .prepare(),
+  );
+  return (database: Database, key: string) => {
+    getStatement(database).run({ key });
+  };
+}

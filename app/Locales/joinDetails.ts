@@ -1,0 +1,4 @@
+/** Joins the details that are present into one line. */
+export function joinDetails(details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,34 @@
+import type { PremiumFeature } from '@Domain/Premium/featureAccess';
+import type { LocalDate } from '@Domain/Time/localDate';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type PromptName = PremiumFeature | 'premium';
+
+interface FlagsState {
+  dismissedPrompts: PromptName[];
+  lastExportMs: number | null;
+  /** The time of the last Health sync in which every day succeeded. */
+  lastHealthSyncMs: number | null;
+  lastIntegrityCheckDate: LocalDate | null;
+}
+
+const initialState: FlagsState = {
+  dismissedPrompts: [],
+  lastExportMs: null,
+  lastHealthSyncMs: null,
+  lastIntegrityCheckDate: null,
+};
+
+export const flagsSlice = createSlice({
+  name: 'flags',
+  initialState,
+  reducers: {
+    setFlags: (state, { payload }: PayloadAction<Partial<FlagsState>>) => ({
+      ...state,
+      ...payload,
+    }),
+    dismissPrompt(state, { payload }: PayloadAction<PromptName>) {
+      state.dismissedPrompts.push(payload);
+    },
+  },
+});

@@ -1,0 +1,44 @@
+import { MINUTE_MS } from '@Domain/Time/units';
+import type { AppContext } from '@UseCases/context';
+import { refreshEntitlement } from '@UseCases/Premium/entitlementCache';
+import { reconcileReminders } from '@UseCases/Reminders/reconcileReminders';
+import { debounce } from 'es-toolkit';
+
+import { advanceDay, refreshDay } from './refreshDay';
+
+/** Keeps the scheduling of reminders out of the frame that answers a tap. */
+const RECONCILE_DELAY_MS = 400;
+
+/** Runs the app's unprompted work until the returned function is called. */
+export function startDayUpdates(
+  context: AppContext,
+  onError: (error: unknown) => void,
+): () => void {
+  const { billing, changes, clock, device } = context;
+  const runUpdate = (update: (context: AppContext) => unknown) => {
+    Promise.resolve(context).then(update).catch(onError);
+  };
+  const reconcileLater = debounce(() => runUpdate(reconcileReminders), RECONCILE_DELAY_MS);
+  const refreshAll = () => {
+    runUpdate(refreshEntitlement);
+    runUpdate(refreshDay);
+  };
+
+  const unsubscribers = [
+    reconcileLater.cancel,
+    changes.subscribe(reconcileLater),
+    billing.onEntitlementChange(() => runUpdate(refreshEntitlement)),
+    clock.subscribeToTicks(MINUTE_MS, () => {
+      changes.notify();
+      runUpdate(advanceDay);
+    }),
+    device.subscribeToForeground((isForeground) => {
+      // Timers stop in the background, so a pending reconciliation has to run now.
+      if (!isForeground) return reconcileLater.flush();
+      changes.notify();
+      refreshAll();
+    }),
+  ];
+  refreshAll();
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}

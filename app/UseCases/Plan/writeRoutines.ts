@@ -1,0 +1,89 @@
+import { blockRepository } from '@Database/Repositories/blockRepository';
+import { routineRepository } from '@Database/Repositories/routineRepository';
+import { isOpen } from '@Domain/Plan/block';
+import type { BlockInput } from '@Domain/Plan/blockInput';
+import { createOccurrence, occursOn, type Routine } from '@Domain/Plan/routine';
+import { countMinutesBetween } from '@Domain/Time/clockTime';
+import { type DateRange, listDates, type LocalDate, shiftDate } from '@Domain/Time/localDate';
+import type { AppContext } from '@UseCases/context';
+import { getUpcomingRange } from '@UseCases/Day/currentDay';
+import { recalculateScores, recalculateScoresOf } from '@UseCases/Scores/recalculateScores';
+import { partition, pick } from 'es-toolkit';
+
+import { readSchedule } from './readSchedule';
+import { replaceBlocks, requireRoom } from './writeBlocks';
+
+// The functions of this module are steps of a use case and run inside its transaction.
+
+/** Whether a change applies to one occurrence, or to it and all later ones. */
+export type RoutineScope = 'day' | 'future';
+
+/** Extends a week past the plannable dates, so that every weekday of every other routine is met. */
+function getAffectedRange(context: AppContext, firstDate: LocalDate): DateRange {
+  return { firstDate, lastDate: shiftDate(getUpcomingRange(context).lastDate, 7) };
+}
+
+/** Throws `PlacementError` when an occurrence meets a block that cannot shift. */
+export function startRoutine(
+  context: AppContext,
+  input: BlockInput,
+  excludedDates: LocalDate[],
+): void {
+  const routine: Routine = {
+    ...pick(input, ['title', 'type', 'demand', 'startTime', 'weekdays']),
+    id: context.generateId(),
+    durationMin: countMinutesBetween(input.startTime, input.endTime),
+    startDate: input.date,
+    endDate: null,
+    excludedDates,
+  };
+  const range = getAffectedRange(context, input.date);
+  const shiftedBlocks = listDates(range)
+    .filter((date) => occursOn(routine, date))
+    .flatMap((date) => {
+      // One meeting on one date is no reason to refuse a whole routine.
+      const schedule = { ...readSchedule(context, date), events: [] };
+      return requireRoom(createOccurrence(routine, schedule.frame), schedule);
+    });
+  shiftedBlocks.forEach((block) => blockRepository.save(context.database, block));
+  routineRepository.save(context.database, routine);
+  recalculateScores(context, range);
+}
+
+/**
+ * Removes the occurrences from `firstDate` on, except those already ticked or skipped. Returns the
+ * dates that a successor routine has to leave out.
+ */
+export function endRoutine(
+  context: AppContext,
+  routineId: string,
+  firstDate: LocalDate,
+): LocalDate[] {
+  const { database } = context;
+  const routine = routineRepository.findById(database, routineId);
+  if (routine === null) return [];
+  const range = getAffectedRange(context, firstDate);
+  const storedOccurrences = blockRepository
+    .listInRange(database, range)
+    .filter((block) => block.routineId === routineId);
+  const [openOccurrences, keptOccurrences] = partition(storedOccurrences, isOpen);
+  replaceBlocks(context, openOccurrences, []);
+  keptOccurrences.forEach((block) => blockRepository.save(database, { ...block, routineId: null }));
+  if (firstDate <= routine.startDate) routineRepository.deleteById(database, routineId);
+  else routineRepository.save(database, { ...routine, endDate: shiftDate(firstDate, -1) });
+  recalculateScores(context, range);
+  return [
+    ...routine.excludedDates.filter((date) => date >= firstDate),
+    ...keptOccurrences.map(({ date }) => date),
+  ];
+}
+
+export function excludeOccurrence(context: AppContext, routineId: string, date: LocalDate): void {
+  const routine = routineRepository.findById(context.database, routineId);
+  if (routine === null) return;
+  routineRepository.save(context.database, {
+    ...routine,
+    excludedDates: [...routine.excludedDates, date],
+  });
+  recalculateScoresOf(context, [{ date }]);
+}

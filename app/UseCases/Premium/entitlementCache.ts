@@ -1,0 +1,36 @@
+import { entitlementRepository } from '@Database/Repositories/entitlementRepository';
+import {
+  createEntitlement,
+  type Entitlement,
+  recordOfflineTime,
+} from '@Domain/Premium/entitlement';
+import { type FeatureAccess, getFeatureAccess } from '@Domain/Premium/featureAccess';
+import type { StoreEntitlement } from '@Domain/Premium/product';
+import { type AppContext, commitChanges } from '@UseCases/context';
+import { attemptAsync } from 'es-toolkit';
+
+export function readEntitlement(context: AppContext): Entitlement | null {
+  return entitlementRepository.find(context.database);
+}
+
+export function readFeatureAccess(context: AppContext): FeatureAccess {
+  return getFeatureAccess(readEntitlement(context), context.clock.getNowMs());
+}
+
+function saveEntitlement(context: AppContext, entitlement: Entitlement): void {
+  commitChanges(context, () => entitlementRepository.save(context.database, entitlement));
+}
+
+export function replaceEntitlement(context: AppContext, storeEntitlement: StoreEntitlement): void {
+  saveEntitlement(context, createEntitlement(storeEntitlement, context.clock.getNowMs()));
+}
+
+/** Asks the store. When it cannot be reached, the cache stays and only its age grows. */
+export async function refreshEntitlement(context: AppContext): Promise<void> {
+  const cached = readEntitlement(context);
+  if (cached?.premium)
+    saveEntitlement(context, recordOfflineTime(cached, context.clock.getNowMs()));
+  const [, storeEntitlement] = await attemptAsync(() => context.billing.currentEntitlement());
+  const wasGrantedMeanwhile = !cached?.premium && readEntitlement(context)?.premium;
+  if (storeEntitlement && !wasGrantedMeanwhile) replaceEntitlement(context, storeEntitlement);
+}

@@ -1,0 +1,59 @@
+import { moodLogRepository } from '@Database/Repositories/moodLogRepository';
+import { calculateIntakeTotals } from '@Domain/Intake/intakeTotals';
+import { hasEnded, isMissed, isOpen } from '@Domain/Plan/block';
+import { calculateBodyBattery } from '@Domain/Scores/bodyBattery';
+import type { DayRecords } from '@Domain/Scores/dayRecords';
+import { calculateIntegrity, sumFocusMin } from '@Domain/Scores/integrity';
+import { selectSignal } from '@Domain/Scores/signal';
+import { getSingleDateRange } from '@Domain/Time/localDate';
+import { floorToStep } from '@Domain/Time/rounding';
+import { HOUR_MIN, MINUTE_MS } from '@Domain/Time/units';
+import type { AppContext } from '@UseCases/context';
+import { getNowMin } from '@UseCases/Day/currentDay';
+import { readEnergyForecast } from '@UseCases/Energy/readEnergyForecast';
+import { describeBlocks } from '@UseCases/Plan/describeBlocks';
+import { listPulseReadings } from '@UseCases/Pulse/pulseReadings';
+
+import { readDayRecords } from './readDayRecords';
+
+const NEXT_BLOCK_COUNT = 3;
+
+/** Says why no block is left, for Home's empty state. */
+function getDayPhase({ blocks, frame }: DayRecords, nowMin: number, missedCount: number) {
+  if (nowMin >= frame.bedtimeMin - 2 * HOUR_MIN) return 'lateEvening';
+  if (blocks.length === 0) return 'noPlan';
+  return missedCount === 0 && blocks.some(({ done }) => done) ? 'allDone' : 'nothingLeft';
+}
+
+/** Reads everything that Home shows about today. */
+export function readTodayOverview(context: AppContext) {
+  const nowMs = context.clock.getNowMs();
+  const day = readDayRecords(context);
+  const { frame, blocks, recovery, goals } = day;
+  const nowMin = getNowMin(context);
+  const forecast = readEnergyForecast(context, frame.date);
+  const missedCount = blocks.filter((block) => isMissed(block, nowMs)).length;
+  const moodLogs = moodLogRepository.listInRange(context.database, getSingleDateRange(frame.date));
+  return {
+    frame,
+    nowMin,
+    goals,
+    recovery,
+    forecast,
+    missedCount,
+    hasPlan: day.hasPlan,
+    battery: calculateBodyBattery(recovery, blocks, floorToStep(nowMs, MINUTE_MS)),
+    integrity: calculateIntegrity(day),
+    focusMin: sumFocusMin(day),
+    intake: calculateIntakeTotals(day.intakeLogs, goals, frame),
+    signal: selectSignal({ day, nowMs, ...forecast.curve }),
+    latestMood: [recovery.checkIn, ...moodLogs].flatMap((log) => log?.mood ?? []).at(-1) ?? null,
+    latestBpm: listPulseReadings(context, 1).at(0)?.bpm ?? null,
+    phase: getDayPhase(day, nowMin, missedCount),
+    nextBlocks: describeBlocks(context, frame, blocks)
+      .filter(({ block }) => isOpen(block) && !hasEnded(block, nowMs))
+      .slice(0, NEXT_BLOCK_COUNT),
+  } as const;
+}
+
+export type TodayOverview = ReturnType<typeof readTodayOverview>;

@@ -1,0 +1,57 @@
+import { blockRepository } from '@Database/Repositories/blockRepository';
+import { taskRepository } from '@Database/Repositories/taskRepository';
+import { type Block, hasEnded, isOpen } from '@Domain/Plan/block';
+import { getTaskContent } from '@Domain/Plan/Rebuild/taskCandidates';
+import { type Task, type TaskInput, taskInputSchema } from '@Domain/Tasks/task';
+import type { LocalDate } from '@Domain/Time/localDate';
+import { type AppContext, commitChanges } from '@UseCases/context';
+import { getNowTimestamp } from '@UseCases/Day/currentDay';
+import { replaceBlocks, syncTaskCompletion, trimTaskBlocks } from '@UseCases/Plan/writeBlocks';
+
+export function createTask(context: AppContext, input: TaskInput): Task {
+  return {
+    ...taskInputSchema.parse(input),
+    id: context.generateId(),
+    createdAt: getNowTimestamp(context),
+    completedAt: null,
+  };
+}
+
+export function addTasks(context: AppContext, inputs: TaskInput[]): Task[] {
+  const tasks = inputs.map((input) => createTask(context, input));
+  commitChanges(context, () =>
+    tasks.forEach((task) => taskRepository.save(context.database, task)),
+  );
+  return tasks;
+}
+
+/** Stores `task` and brings the blocks that are still ahead in line with it. */
+function writeTask(context: AppContext, task: Task): void {
+  const nowMs = context.clock.getNowMs();
+  const updateBlock = (block: Block): Block[] => {
+    if (!isOpen(block) || hasEnded(block, nowMs)) return [block];
+    if (block.source === 'user') return [{ ...block, title: task.title }];
+    return task.earliestDate !== null && block.date < task.earliestDate
+      ? []
+      : [{ ...block, ...getTaskContent(task) }];
+  };
+  taskRepository.save(context.database, task);
+  const blocks = blockRepository.listByTask(context.database, task.id);
+  replaceBlocks(context, blocks, blocks.flatMap(updateBlock));
+  trimTaskBlocks(context, task.id);
+}
+
+export function updateTask(context: AppContext, task: Task, input: TaskInput): void {
+  commitChanges(context, () => {
+    writeTask(context, { ...task, ...taskInputSchema.parse(input) });
+    if (task.completedAt === null) syncTaskCompletion(context, task.id);
+  });
+}
+
+export function postponeTask(
+  context: AppContext,
+  task: Task,
+  earliestDate: LocalDate | null,
+): void {
+  commitChanges(context, () => writeTask(context, { ...task, earliestDate }));
+}
