@@ -1,0 +1,137 @@
+import type { IconName } from '@Constants/categories';
+import { COMPACT_FONT_SCALE, CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
+import type { ColorName, Theme, ToneName } from '@Constants/theme';
+import { useTheme } from '@Contexts/contexts';
+import { StyleSheet } from 'react-native';
+
+import { commonStyles } from './commonStyles';
+import { Icon } from './Icon';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Action {
+  label: string;
+  onPress: () => unknown;
+}
+
+interface ButtonProps extends Action {
+  icon?: IconName;
+  variant?: 'primary' | 'secondary' | 'text' | 'danger' | ToneName;
+  /** A pill with a smaller label. */
+  isSmall?: boolean;
+  /** Takes an equal share of a row. */
+  fill?: boolean;
+  isBusy?: boolean;
+  disabled?: boolean;
+}
+
+function getVariantColors(
+  { colors, tones }: Theme,
+  variant: NonNullable<ButtonProps['variant']>,
+): [string, ColorName] {
+  switch (variant) {
+    case 'primary':
+      return [colors.primary, 'onPrimary'];
+    case 'secondary':
+      return [colors.border, 'text'];
+    case 'text':
+      return ['transparent', 'link'];
+    case 'danger':
+      return [tones.red.tint, 'red'];
+    default:
+      return [tones[variant].fill, 'onTone'];
+  }
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'primary',
+  isSmall,
+  fill,
+  isBusy,
+  disabled,
+}: ButtonProps) {
+  const [backgroundColor, color] = getVariantColors(useTheme(), variant);
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        isSmall && styles.small,
+        fill && commonStyles.fill,
+        { backgroundColor },
+      ]}
+    >
+      {isBusy ? (
+        <Spinner color={color} />
+      ) : (
+        icon && <Icon name={icon} size={isSmall ? 16 : 19} color={color} />
+      )}
+      <Text
+        preset={isSmall || fill ? 'label' : 'headline'}
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={isSmall ? COMPACT_FONT_SCALE : 1.6}
+        style={commonStyles.shrink}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The action at the end of a card's text. Its touch target overlaps the card's padding. */
+export function LinkButton({ label, onPress }: Action) {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.link}>
+      <Text preset="label" color="link">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps extends Action {
+  icon: IconName;
+  color?: ColorName;
+  isFilled?: boolean;
+  disabled?: boolean;
+}
+
+export function IconButton({ label, onPress, icon, color, isFilled, disabled }: IconButtonProps) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[
+        commonStyles.touchTarget,
+        isFilled && { borderRadius: RADIUS.pill, backgroundColor: colors.border },
+      ]}
+    >
+      <Icon name={icon} size={22} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: RADIUS.card,
+  },
+  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginTop: -4, marginBottom: -10 },
+  small: { minHeight: MIN_TOUCH_SIZE, gap: 6, borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,102 @@
+import { CATEGORIES } from '@Constants/categories';
+import { useFormatter, useTheme } from '@Contexts/contexts';
+import { type DailyValue, listValues } from '@Domain/Insights/series';
+import { useCardContentWidth } from '@Hooks/useContentWidth';
+import type { Metric } from '@Locales/createFormatter';
+import { clamp, range } from 'es-toolkit';
+import { Path } from 'react-native-svg';
+
+import { ChartFrame } from './ChartFrame';
+import { createMetricAxis, estimateAxisWidth } from './metricAxis';
+
+const HEIGHT = 96;
+const MAX_BAR_WIDTH = 26;
+
+interface SeriesChartProps {
+  summary: string;
+  metric: Metric;
+  series: DailyValue[];
+  selectedIndex: number | null;
+  onSelect: (index: number) => void;
+  /** Drawn as a dashed line. */
+  referenceValue?: number | null;
+  /** The bars before this index are muted. */
+  firstEmphasizedIndex?: number;
+}
+
+/** A bar with a rounded top. */
+function createBarPath(centerX: number, top: number, width: number): string {
+  const radius = Math.min(6, width / 2, HEIGHT - top);
+  const corner = `a${radius} ${radius} 0 0 1 ${radius}`;
+  return `M${centerX - width / 2} ${HEIGHT}V${top + radius}${corner} ${-radius}h${width - 2 * radius}${corner} ${radius}V${HEIGHT}Z`;
+}
+
+/** One bar a day. A day without data has no bar, and a zero has a thin one. */
+export function SeriesChart({
+  summary,
+  metric,
+  series,
+  selectedIndex,
+  onSelect,
+  referenceValue,
+  firstEmphasizedIndex = 0,
+}: SeriesChartProps) {
+  const { colors, tones } = useTheme();
+  const formatter = useFormatter();
+  const width = useCardContentWidth();
+  const isScore = metric === 'bodyBattery' || metric === 'integrity';
+  const yAxis = createMetricAxis(
+    formatter,
+    metric,
+    isScore ? [0, 100] : [0, ...listValues(series)],
+    [HEIGHT, 8],
+  );
+  const plotLeft = estimateAxisWidth(yAxis.labels);
+  const step = (width - plotLeft) / series.length;
+  const barWidth = Math.min(MAX_BAR_WIDTH, step * 0.68);
+  const getX = (index: number) => plotLeft + (index + 0.5) * step;
+  const bars = series.map(({ value }, index) =>
+    value === null
+      ? ''
+      : createBarPath(getX(index), Math.min(yAxis.toPixel(value), HEIGHT - 2), barWidth),
+  );
+
+  const isWeek = series.length <= 7;
+  const labelIndexes = isWeek
+    ? range(series.length)
+    : [0.1, 0.5, 0.9].map((share) => Math.floor(share * series.length));
+  return (
+    <ChartFrame
+      summary={summary}
+      width={width}
+      height={HEIGHT}
+      plotLeft={plotLeft}
+      yLabels={yAxis.labels}
+      xLabels={labelIndexes.map((index) => ({
+        position: getX(index),
+        text: formatter.formatDate(series[index].date, isWeek ? 'shortWeekday' : 'short'),
+      }))}
+      onTouch={(touchX) =>
+        onSelect(clamp(Math.floor((touchX - plotLeft) / step), 0, series.length - 1))
+      }
+    >
+      <Path
+        d={bars.slice(0, firstEmphasizedIndex).join('')}
+        fill={colors.secondary}
+        opacity={0.45}
+      />
+      <Path
+        d={bars.slice(firstEmphasizedIndex).join('')}
+        fill={tones[CATEGORIES[metric].tone].fill}
+      />
+      {selectedIndex !== null && <Path d={bars[selectedIndex]} fill={colors.text} />}
+      {referenceValue ? (
+        <Path
+          d={`M${plotLeft} ${yAxis.toPixel(referenceValue)}H${width}`}
+          stroke={colors.text}
+          strokeDasharray={[4, 4]}
+        />
+      ) : null}
+    </ChartFrame>
+  );
+}

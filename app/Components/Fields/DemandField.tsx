@@ -1,0 +1,17 @@
+import type { ToneName } from '@Constants/theme';
+import { type Demand, DEMANDS } from '@Domain/Plan/demand';
+import type { FieldProps } from '@Hooks/useValidatedForm';
+import { useTranslation } from 'react-i18next';
+
+import { SegmentedField } from './ChoiceFields';
+
+export function DemandField(props: FieldProps<Demand> & { tone: ToneName }) {
+  const { t } = useTranslation();
+  return (
+    <SegmentedField
+      {...props}
+      label={t('block.demand')}
+      choices={DEMANDS.map((value) => ({ value, label: t(`block.demands.${value}`) }))}
+    />
+  );
+}

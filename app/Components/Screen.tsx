@@ -1,0 +1,115 @@
+import { ADD_BUTTON_RISE, GAP, SCREEN_PADDING, TAB_BAR_HEIGHT } from '@Constants/layout';
+import { useTheme } from '@Contexts/contexts';
+import { useKeyboardHeight } from '@Hooks/useKeyboardHeight';
+import { useLeaveScreen } from '@Hooks/useLeaveScreen';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type PropsWithChildren, type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './Button';
+import { commonStyles } from './commonStyles';
+import { Glow } from './Glow';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface ScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'refreshControl'> {
+  /** Shows a back button and this title. */
+  title?: string;
+  headerAction?: ReactNode;
+  /** Stays above the scrolling content, in place of `title`. */
+  header?: ReactNode;
+  /** Stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Set when the children bring their own scroll view. */
+  hasOwnScroll?: boolean;
+}
+
+/** Returns the space that scrolling content leaves for the tab bar or the home indicator. */
+export function useBottomClearance(): number {
+  const { bottom } = useSafeAreaInsets();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  return bottom + (isTab ? TAB_BAR_HEIGHT + ADD_BUTTON_RISE + 2 * GAP : GAP);
+}
+
+function BackHeader({ title, action }: { title: string; action: ReactNode }) {
+  const { t } = useTranslation();
+  const leaveScreen = useLeaveScreen();
+  return (
+    <Row gap={0} style={styles.header}>
+      <IconButton icon="chevron-back" label={t('common.back')} onPress={leaveScreen} />
+      <Text role="heading" preset="headline" isCentered isCompact style={commonStyles.fill}>
+        {title}
+      </Text>
+      <View style={commonStyles.touchTarget}>{action}</View>
+    </Row>
+  );
+}
+
+/** Handles the background, the safe areas, scrolling and the keyboard. */
+export function Screen({
+  title,
+  headerAction,
+  header,
+  footer,
+  hasOwnScroll,
+  refreshControl,
+  children,
+}: ScreenProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const bottomClearance = useBottomClearance();
+  const paddingBottom = keyboardHeight > 0 ? GAP : bottomClearance;
+  return (
+    <View
+      style={[
+        commonStyles.fill,
+        {
+          backgroundColor: colors.background,
+          paddingTop: Math.max(insets.top, 8) + 4,
+          paddingBottom: keyboardHeight,
+        },
+      ]}
+    >
+      <Glow />
+      {title === undefined ? header : <BackHeader title={title} action={headerAction} />}
+      {hasOwnScroll ? (
+        children
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          refreshControl={refreshControl}
+          contentContainerStyle={[
+            commonStyles.scrollContent,
+            { paddingBottom: footer ? GAP : paddingBottom },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <Column
+          gap={6}
+          style={[
+            styles.footer,
+            { paddingBottom, borderColor: title === undefined ? 'transparent' : colors.border },
+          ]}
+        >
+          {footer}
+        </Column>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: 4, paddingBottom: 2 },
+  footer: {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: 10,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

@@ -1,0 +1,44 @@
+import { COMPACT_FONT_SCALE } from '@Constants/layout';
+import { type ColorName, resolveColor } from '@Constants/theme';
+import { TEXT_PRESETS, type TextPreset } from '@Constants/typography';
+import { useTheme } from '@Contexts/contexts';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { commonStyles } from './commonStyles';
+
+interface TextProps extends NativeTextProps {
+  preset?: TextPreset;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** For a layout of fixed size: one line, with limited scaling. */
+  isCompact?: boolean;
+}
+
+export function Text({
+  preset = 'body',
+  color = 'text',
+  isCentered,
+  isCompact,
+  style,
+  ...props
+}: TextProps) {
+  const theme = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : 2}
+      numberOfLines={isCompact ? 1 : undefined}
+      {...props}
+      style={[
+        TEXT_PRESETS[preset],
+        isCentered && commonStyles.centeredText,
+        { color: resolveColor(theme, color) },
+        style,
+      ]}
+    />
+  );
+}
+
+/** Secondary text under or beside a title. */
+export function Caption(props: TextProps) {
+  return <Text preset="caption" color="secondary" {...props} />;
+}

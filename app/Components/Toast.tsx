@@ -1,0 +1,90 @@
+import { CATEGORIES, type Category } from '@Constants/categories';
+import { GAP, RADIUS } from '@Constants/layout';
+import { useTheme } from '@Contexts/contexts';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type Action, Button } from './Button';
+import { commonStyles } from './commonStyles';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Caption, Text } from './Text';
+import { Touchable } from './Touchable';
+
+const DURATION_MS = 3000;
+const ACTION_DURATION_MS = 5000;
+
+export interface Toast {
+  message: string;
+  description?: string;
+  category?: Category;
+  action?: Action;
+}
+
+export function showToast(toast: Toast): void {
+  showMessage({ ...toast, duration: toast.action ? ACTION_DURATION_MS : DURATION_MS });
+  AccessibilityInfo.announceForAccessibility(
+    [toast.message, toast.description].filter(Boolean).join('. '),
+  );
+}
+
+function ToastCard({ message: toast }: { message: Toast }) {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const { message, description, action, category = CATEGORIES.success } = toast;
+  return (
+    <Row
+      role="alert"
+      gap={4}
+      style={[
+        styles.card,
+        {
+          marginTop: Math.max(top, 8),
+          backgroundColor: colors.raised,
+          boxShadow: `0 4px 20px ${colors.shadow}`,
+        },
+      ]}
+    >
+      <Touchable onPress={() => hideMessage()} style={styles.content}>
+        <Icon name={category.icon} size={22} color={category.tone} />
+        <View style={commonStyles.fill}>
+          <Text preset="label">{message}</Text>
+          {description && <Caption>{description}</Caption>}
+        </View>
+      </Touchable>
+      {action && (
+        <Button
+          isSmall
+          variant="text"
+          label={action.label}
+          onPress={() => {
+            hideMessage();
+            action.onPress();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function ToastHost() {
+  return (
+    <FlashMessage position="top" animated={!useReducedMotion()} MessageComponent={ToastCard} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: GAP, borderRadius: RADIUS.card },
+  content: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 14,
+    paddingRight: 6,
+    paddingVertical: 7,
+  },
+});

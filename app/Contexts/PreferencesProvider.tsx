@@ -1,0 +1,44 @@
+import { DARK_THEME, LIGHT_THEME } from '@Constants/theme';
+import { useQuery } from '@Hooks/useQuery';
+import { createFormatter } from '@Locales/createFormatter';
+import type { AppContext } from '@UseCases/context';
+import { readSettings } from '@UseCases/Settings/readSettings';
+import { StatusBar } from 'expo-status-bar';
+import { type PropsWithChildren, useEffect, useLayoutEffect, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+
+import { FormatterProvider, ThemeProvider, useAppContext } from './contexts';
+
+function readPreferences(context: AppContext) {
+  const { locale, theme } = readSettings(context);
+  return { locale, theme, regional: context.device.getRegionalPreferences() };
+}
+
+/** Applies the language and the theme from the settings. */
+export function PreferencesProvider({ children }: PropsWithChildren) {
+  const { i18n, device, clock } = useAppContext();
+  const { locale, theme, regional } = useQuery(readPreferences);
+  const systemScheme = useColorScheme();
+  const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
+  const formatter = useMemo(
+    () => createFormatter(i18n.getFixedT(locale), locale, regional, clock),
+    [i18n, locale, regional, clock],
+  );
+
+  useLayoutEffect(() => {
+    if (i18n.language !== locale) void i18n.changeLanguage(locale);
+  }, [i18n, locale]);
+  useEffect(() => device.setColorScheme(theme), [device, theme]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeProvider value={isDark ? DARK_THEME : LIGHT_THEME}>
+        <FormatterProvider value={formatter}>
+          <StatusBar style={isDark ? 'light' : 'dark'} />
+          {children}
+        </FormatterProvider>
+      </ThemeProvider>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Theme } from '@Constants/theme';
+import type { Formatter } from '@Locales/createFormatter';
+import type { AppContext } from '@UseCases/context';
+import { createContext, type ReactElement, use } from 'react';
+
+function createRequiredContext<Value>(name: string) {
+  const context = createContext<Value | null>(null);
+  function useValue(): Value {
+    const value = use(context);
+    if (value === null) throw new Error(`${name} has no provider above this component`);
+    return value;
+  }
+  return [context, useValue] as const;
+}
+
+export const [AppContextProvider, useAppContext] = createRequiredContext<AppContext>('AppContext');
+export const [FormatterProvider, useFormatter] = createRequiredContext<Formatter>('Formatter');
+export const [ThemeProvider, useTheme] = createRequiredContext<Theme>('Theme');
+
+/** Shows an element that renders a `Sheet`, above the screen and any open sheet. */
+export const [OpenSheetProvider, useOpenSheet] =
+  createRequiredContext<(sheet: ReactElement) => void>('OpenSheet');
+
+/** The sheet that contains the calling component. */
+export const [CurrentSheetProvider, useCurrentSheet] = createRequiredContext<{
+  isClosing: boolean;
+  closeSheet: () => void;
+}>('CurrentSheet');

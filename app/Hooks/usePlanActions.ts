@@ -1,0 +1,62 @@
+import { showToast } from '@Components/Toast';
+import type { Block, BlockStatus } from '@Domain/Plan/block';
+import type { PlanEdit } from '@Domain/Plan/dayPlan';
+import type { LocalDate } from '@Domain/Time/localDate';
+import { useNavigation } from '@react-navigation/native';
+import type { TabParams } from '@Routes/routeParams';
+import { startFocusSession } from '@UseCases/Focus/controlSession';
+import { getBlockFocusMin } from '@UseCases/Focus/readFocusDay';
+import { undoPlanEdit } from '@UseCases/Plan/planEdit';
+import { rebuildDay, type RebuildOptions } from '@UseCases/Plan/rebuildDay';
+import { setBlockStatus } from '@UseCases/Plan/setBlockStatus';
+import { isEqual } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+
+import { useRunAction } from './useRunAction';
+import { useShowUndoToast } from './useShowUndoToast';
+
+/** The plan actions that several screens offer. */
+export function usePlanActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const showUndoToast = useShowUndoToast();
+
+  function openTab(name: keyof TabParams, params?: TabParams['Plan']) {
+    navigation.navigate('Tabs', name === 'Plan' ? { screen: name, params } : { screen: name }, {
+      pop: true,
+    });
+  }
+
+  function announceEdit(message: string, edit: PlanEdit) {
+    showUndoToast({ message }, (context) => undoPlanEdit(context, edit));
+  }
+
+  return {
+    openTab,
+    announceEdit,
+
+    /** Rebuilds `requestedDate` and shows the result. */
+    rebuildPlan: (requestedDate: LocalDate, options?: RebuildOptions) =>
+      runAction((context) => {
+        const { date, edit } = rebuildDay(context, requestedDate, options);
+        if (date !== requestedDate) announceEdit(t('plan.toasts.plannedTomorrow'), edit);
+        else if (isEqual(edit.before.blocks, edit.after.blocks))
+          showToast({ message: t('plan.toasts.unchanged') });
+        else announceEdit(t('plan.toasts.rebuilt'), edit);
+        openTab('Plan', { date });
+      }),
+
+    changeBlockStatus: (block: Block, status: BlockStatus) =>
+      runAction((context) => {
+        setBlockStatus(context, block, status);
+        context.device.playHaptic(status === 'done' ? 'success' : 'selection');
+      }),
+
+    focusOnBlock: (block: Block) =>
+      runAction((context) => {
+        startFocusSession(context, getBlockFocusMin(context, block), block.id);
+        openTab('Focus');
+      }),
+  };
+}

@@ -1,0 +1,114 @@
+import { CornerDiscs } from '@Components/GradientCard';
+import { IconBadge } from '@Components/Icon';
+import { Sheet } from '@Components/Sheet';
+import { Row } from '@Components/Stack';
+import { Caption, Text } from '@Components/Text';
+import { Touchable } from '@Components/Touchable';
+import { CATEGORIES, type Category } from '@Constants/categories';
+import { RADIUS } from '@Constants/layout';
+import { useCurrentSheet, useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
+import { useQuery, useToday } from '@Hooks/useQuery';
+import { useNavigation } from '@react-navigation/native';
+import { MoodSheet } from '@Screens/CheckIn/MoodSheet';
+import { IntakeSheet } from '@Screens/Intake/IntakeSheet';
+import { BlockSheet } from '@Screens/Plan/BlockEdit/BlockSheet';
+import { TaskSheet } from '@Screens/Tasks/TaskSheet';
+import { readTodayIntake } from '@UseCases/Intake/readTodayIntake';
+import { chunk } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+interface AddOption {
+  category: Category;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+}
+
+function OptionCard({ category, title, subtitle, onPress }: AddOption) {
+  const { tones, colors } = useTheme();
+  const { closeSheet } = useCurrentSheet();
+  return (
+    <Touchable
+      aria-label={`${title}, ${subtitle}`}
+      style={[styles.card, { backgroundColor: colors.card }]}
+      onPress={() => {
+        closeSheet();
+        onPress();
+      }}
+    >
+      <CornerDiscs color={tones[category.tone].tint} size={110} />
+      <IconBadge category={category} size={46} isRound isFilled />
+      <View>
+        <Text preset="headline">{title}</Text>
+        <Caption>{subtitle}</Caption>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Reaches everything that can be added or logged, from any tab. */
+export function AddSheet() {
+  const { t } = useTranslation();
+  const { formatClockTime, formatInteger, formatMetric } = useFormatter();
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const today = useToday();
+  const { totals, budget } = useQuery(readTodayIntake);
+  const options: AddOption[] = [
+    {
+      category: CATEGORIES.task,
+      title: t('add.task'),
+      subtitle: t('add.taskHint'),
+      onPress: () => openSheet(<TaskSheet />),
+    },
+    {
+      category: CATEGORIES.calendar,
+      title: t('add.block'),
+      subtitle: t('add.blockHint'),
+      onPress: () => openSheet(<BlockSheet date={today} />),
+    },
+    {
+      category: CATEGORIES.water,
+      title: t('metrics.water'),
+      subtitle: t('common.valueOfTarget', {
+        value: formatInteger(totals.waterMl),
+        target: formatMetric('water', budget.waterGoalMl),
+      }),
+      onPress: () => openSheet(<IntakeSheet kind="water" />),
+    },
+    {
+      category: CATEGORIES.caffeine,
+      title: t('metrics.caffeine'),
+      subtitle: t('intake.cutoffAt', { time: formatClockTime(budget.caffeineCutoff) }),
+      onPress: () => openSheet(<IntakeSheet kind="caffeine" />),
+    },
+    {
+      category: CATEGORIES.mood,
+      title: t('mood.title'),
+      subtitle: t('add.moodHint'),
+      onPress: () => openSheet(<MoodSheet />),
+    },
+    {
+      category: CATEGORIES.pulse,
+      title: t('pulse.title'),
+      subtitle: t('add.pulseHint'),
+      onPress: () => navigation.navigate('Pulse'),
+    },
+  ];
+  return (
+    <Sheet title={t('add.title')}>
+      {chunk(options, 2).map((pair) => (
+        <Row key={pair[0].title} align="stretch">
+          {pair.map((option) => (
+            <OptionCard key={option.title} {...option} />
+          ))}
+        </Row>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: 18, padding: 14, borderRadius: RADIUS.card, overflow: 'hidden' },
+});

@@ -1,0 +1,92 @@
+import { SeriesCard } from '@Components/Charts/SeriesCard';
+import { Disclaimer } from '@Components/Disclaimer';
+import { EmptyState } from '@Components/EmptyState';
+import { SegmentedField } from '@Components/Fields/ChoiceFields';
+import { Screen } from '@Components/Screen';
+import { Caption } from '@Components/Text';
+import { UpgradePrompt } from '@Components/UpgradePrompt';
+import { CATEGORIES } from '@Constants/categories';
+import { listValues } from '@Domain/Insights/series';
+import { useQuery } from '@Hooks/useQuery';
+import { useNavigation } from '@react-navigation/native';
+import {
+  DEEP_ANALYTICS_DAY_COUNT,
+  FREE_ANALYTICS_DAY_COUNT,
+  listCorrelations,
+  listScoreSeries,
+} from '@UseCases/Insights/readSeries';
+import { readFeatureAccess } from '@UseCases/Premium/entitlementCache';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CorrelationCard } from './Components/CorrelationCard';
+
+type AnalyticsView = 'week' | 'quarter' | 'correlations';
+
+function ScoreCharts({ dayCount }: { dayCount: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const charts = useQuery(listScoreSeries, dayCount);
+  if (charts.every(({ series }) => listValues(series).length === 0)) {
+    return (
+      <EmptyState
+        category={CATEGORIES.analytics}
+        title={t('analytics.emptyTitle')}
+        message={t('analytics.emptyMessage')}
+        action={{ label: t('home.checkIn'), onPress: () => navigation.navigate('CheckIn') }}
+      />
+    );
+  }
+  return charts.map((chart) => <SeriesCard key={chart.metric} {...chart} />);
+}
+
+function Correlations() {
+  const { t } = useTranslation();
+  const correlations = useQuery(listCorrelations);
+  return (
+    <>
+      <Caption>{t('analytics.noCause')}</Caption>
+      {correlations.map((correlation) => (
+        <CorrelationCard key={correlation.name} correlation={correlation} />
+      ))}
+    </>
+  );
+}
+
+export function AnalyticsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasDeepAnalytics } = useQuery(readFeatureAccess);
+  const [selectedView, setSelectedView] = useState<AnalyticsView>('week');
+  const view = hasDeepAnalytics ? selectedView : 'week';
+  const isLocked = (candidate: AnalyticsView) => candidate !== 'week' && !hasDeepAnalytics;
+  return (
+    <Screen title={t('analytics.title')}>
+      <SegmentedField<AnalyticsView>
+        isLabelHidden
+        label={t('analytics.title')}
+        choices={(['week', 'quarter', 'correlations'] as const).map((value) => ({
+          value,
+          label: t(`analytics.views.${value}`),
+          icon: isLocked(value) ? 'lock-closed' : undefined,
+        }))}
+        value={view}
+        onChange={(value) =>
+          isLocked(value)
+            ? navigation.navigate('Paywall', { source: 'analytics' })
+            : setSelectedView(value)
+        }
+      />
+      {view === 'correlations' ? (
+        <Correlations />
+      ) : (
+        <ScoreCharts
+          key={view}
+          dayCount={view === 'week' ? FREE_ANALYTICS_DAY_COUNT : DEEP_ANALYTICS_DAY_COUNT}
+        />
+      )}
+      <UpgradePrompt name="analytics" />
+      <Disclaimer />
+    </Screen>
+  );
+}

@@ -1,0 +1,152 @@
+import { Button, IconButton } from '@Components/Button';
+import { commonStyles } from '@Components/commonStyles';
+import { DurationField } from '@Components/Fields/DurationField';
+import { RatingField } from '@Components/Fields/RatingField';
+import { TextField } from '@Components/Fields/TextField';
+import { Screen } from '@Components/Screen';
+import { DiscardSheet } from '@Components/Sheet';
+import { Row } from '@Components/Stack';
+import { Tag } from '@Components/Tag';
+import { Caption, Text } from '@Components/Text';
+import { CATEGORIES } from '@Constants/categories';
+import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { checkInInputSchema, MAX_NOTE_LENGTH } from '@Domain/CheckIn/checkIn';
+import type { HealthDaily } from '@Domain/Health/healthDaily';
+import type { Recovery } from '@Domain/Scores/recovery';
+import { HOUR_MIN } from '@Domain/Time/units';
+import { useHealthProviderName } from '@Hooks/useHealthProviderName';
+import { usePlanActions } from '@Hooks/usePlanActions';
+import { useQuery } from '@Hooks/useQuery';
+import { useRunAction } from '@Hooks/useRunAction';
+import { type FieldProps, useValidatedForm } from '@Hooks/useValidatedForm';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { describeSleep } from '@Screens/Health/healthText';
+import { runAutopilot } from '@UseCases/Autopilot/runAutopilot';
+import { saveCheckIn } from '@UseCases/CheckIn/saveCheckIn';
+import type { AppContext } from '@UseCases/context';
+import { getToday } from '@UseCases/Day/currentDay';
+import { readDayRecords } from '@UseCases/Scores/readDayRecords';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+function HealthTags({ health }: { health: HealthDaily }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const providerName = useHealthProviderName();
+  const sleep = describeSleep(t, formatter, health);
+  if (sleep === null && health.hrvMs === null) return null;
+  return (
+    <Row gap={8} wrap>
+      {sleep !== null && <Tag {...CATEGORIES.sleepMin} label={sleep} />}
+      {health.hrvMs !== null && (
+        <Tag
+          {...CATEGORIES.hrvMs}
+          label={`${t('metrics.hrvMs')} ${formatter.formatMetric('hrvMs', health.hrvMs)}`}
+        />
+      )}
+      <Caption>{providerName}</Caption>
+    </Row>
+  );
+}
+
+function SleepField({ value, onChange }: FieldProps<number | null>) {
+  const { t } = useTranslation();
+  if (value === null)
+    return (
+      <Button
+        isSmall
+        variant="secondary"
+        icon="bed-outline"
+        label={t('checkIn.addSleep')}
+        onPress={() => onChange(7 * HOUR_MIN)}
+      />
+    );
+  return (
+    <Row gap={4} align="flex-end">
+      <View style={commonStyles.fill}>
+        <DurationField
+          label={t('checkIn.hoursSlept')}
+          shortestMin={0}
+          longestMin={16 * HOUR_MIN}
+          value={value}
+          onChange={onChange}
+        />
+      </View>
+      <IconButton
+        icon="close-circle"
+        color="secondary"
+        label={t('common.clear', { label: t('checkIn.hoursSlept') })}
+        onPress={() => onChange(null)}
+      />
+    </Row>
+  );
+}
+
+function readRecovery(context: AppContext): Recovery {
+  return readDayRecords(context).recovery;
+}
+
+export function CheckInScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const openSheet = useOpenSheet();
+  const { rebuildPlan } = usePlanActions();
+  const { checkIn, health } = useQuery(readRecovery);
+  const form = useValidatedForm(checkInInputSchema, checkIn ?? { note: '', sleepMin: null });
+  const isSaved = useRef(false);
+
+  usePreventRemove(form.values.note.trim() !== (checkIn?.note ?? ''), ({ data }) => {
+    const leaveScreen = () => navigation.dispatch(data.action);
+    if (isSaved.current) leaveScreen();
+    else openSheet(<DiscardSheet onDiscard={leaveScreen} />);
+  });
+
+  function submitCheckIn({ shouldRebuild }: { shouldRebuild: boolean }) {
+    return form.submitForm((input) =>
+      runAction(async (context) => {
+        saveCheckIn(context, input);
+        isSaved.current = true;
+        if (shouldRebuild) await rebuildPlan(getToday(context));
+        else navigation.goBack();
+        runAutopilot(context);
+      }),
+    );
+  }
+
+  return (
+    <Screen
+      title={t('checkIn.title')}
+      footer={
+        <>
+          <Button
+            icon="sync"
+            label={t('checkIn.saveAndRebuild')}
+            onPress={() => submitCheckIn({ shouldRebuild: true })}
+          />
+          <Button
+            isSmall
+            variant="text"
+            label={t('checkIn.saveOnly')}
+            onPress={() => submitCheckIn({ shouldRebuild: false })}
+          />
+        </>
+      }
+    >
+      <Text preset="title">{t('checkIn.question')}</Text>
+      {health && <HealthTags health={health} />}
+      <RatingField scale="mood" {...form.bindField('mood')} />
+      <RatingField scale="energy" {...form.bindField('energy')} />
+      <RatingField scale="sleepQuality" {...form.bindField('sleepQuality')} />
+      {(health?.sleepMin ?? null) === null && <SleepField {...form.bindField('sleepMin')} />}
+      <TextField
+        multiline
+        isLabelInline
+        label={t('checkIn.note')}
+        suffix={`${form.values.note.length} / ${MAX_NOTE_LENGTH}`}
+        {...form.bindField('note')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import { Button } from '@Components/Button';
+import { ProgressRing } from '@Components/Charts/ProgressRing';
+import { commonStyles } from '@Components/commonStyles';
+import { Notice } from '@Components/Notice';
+import { Screen } from '@Components/Screen';
+import { ChoiceSheet } from '@Components/Sheet';
+import { Column, Row } from '@Components/Stack';
+import { Tag } from '@Components/Tag';
+import { Text } from '@Components/Text';
+import { CATEGORIES, getBlockCategory } from '@Constants/categories';
+import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import type { ActiveSession } from '@Domain/Focus/activeSession';
+import { useIsNarrow } from '@Hooks/useContentWidth';
+import { useCountdown } from '@Hooks/useCountdown';
+import { useKeepAwake } from '@Hooks/useKeepAwake';
+import { useQuery } from '@Hooks/useQuery';
+import { useRunAction } from '@Hooks/useRunAction';
+import { getBlockTitle } from '@Locales/blockText';
+import { useIsFocused } from '@react-navigation/native';
+import { endFocusSession, setFocusPaused } from '@UseCases/Focus/controlSession';
+import { findBlock } from '@UseCases/Plan/readSchedule';
+import { clamp } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+const MAX_RING_SIZE = 284;
+
+function Countdown({ session }: { session: ActiveSession }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const { width, height } = useWindowDimensions();
+  const { text, remainingShare } = useCountdown(session);
+  return (
+    <ProgressRing
+      progress={remainingShare}
+      size={clamp(height * 0.34, 216, Math.min(MAX_RING_SIZE, width - 64))}
+      strokeWidth={12}
+    >
+      <Text role="timer" preset={useIsNarrow() ? 'display' : 'timer'} allowFontScaling={false}>
+        {text}
+      </Text>
+      <Text color={session.isPaused ? 'amber' : 'secondary'} isCompact>
+        {session.isPaused
+          ? t('focus.paused')
+          : t('focus.ofDuration', { duration: formatDuration(session.plannedMin) })}
+      </Text>
+    </ProgressRing>
+  );
+}
+
+export function RunningSession({ session }: { session: ActiveSession }) {
+  const { t } = useTranslation();
+  const runAction = useRunAction();
+  const openSheet = useOpenSheet();
+  const block = useQuery(findBlock, session.date, session.blockId);
+  const isVisible = useIsFocused();
+  const { isPaused } = session;
+  useKeepAwake(!isPaused);
+
+  const confirmation = (
+    <ChoiceSheet
+      title={t('focus.abandonTitle')}
+      message={t('focus.abandonMessage')}
+      cancelLabel={t('focus.keepGoing')}
+      choices={[
+        {
+          label: t('focus.abandonConfirm'),
+          variant: 'danger',
+          onPress: () => runAction(endFocusSession),
+        },
+      ]}
+    />
+  );
+  return (
+    <Screen>
+      <Column align="center" justify="center" gap={16} style={commonStyles.grow}>
+        <Tag
+          {...(block ? getBlockCategory(block) : CATEGORIES.focus)}
+          label={block ? t(`block.typeTitles.${block.type}`) : t('tabs.Focus')}
+        />
+        <Text role="heading" preset="title" isCentered>
+          {block ? getBlockTitle(t, block) : t('focus.oneThing')}
+        </Text>
+        {isVisible && <Countdown session={session} />}
+      </Column>
+      <Row>
+        <Button
+          fill
+          variant="secondary"
+          label={t('focus.abandon')}
+          onPress={() => openSheet(confirmation)}
+        />
+        <Button
+          fill
+          icon={isPaused ? 'play' : 'pause'}
+          label={t(isPaused ? 'focus.resume' : 'focus.pause')}
+          onPress={() => runAction((context) => setFocusPaused(context, !isPaused))}
+        />
+      </Row>
+      <Notice
+        category={{ icon: 'moon', tone: 'indigo' }}
+        title={t('focus.silencedTitle')}
+        message={t('focus.silencedMessage')}
+      />
+    </Screen>
+  );
+}

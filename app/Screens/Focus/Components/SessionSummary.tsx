@@ -1,0 +1,67 @@
+import { Button } from '@Components/Button';
+import { ProgressRing } from '@Components/Charts/ProgressRing';
+import { commonStyles } from '@Components/commonStyles';
+import { Icon } from '@Components/Icon';
+import { Screen } from '@Components/Screen';
+import { Column } from '@Components/Stack';
+import { Tag } from '@Components/Tag';
+import { Text } from '@Components/Text';
+import { getBlockCategory } from '@Constants/categories';
+import { useAppContext, useFormatter } from '@Contexts/contexts';
+import type { FocusSession } from '@Domain/Focus/focusSession';
+import { isOpen } from '@Domain/Plan/block';
+import { usePlanActions } from '@Hooks/usePlanActions';
+import { useQuery } from '@Hooks/useQuery';
+import { getBlockTitle } from '@Locales/blockText';
+import { focusSlice } from '@Store/focusSlice';
+import { findBlock } from '@UseCases/Plan/readSchedule';
+import { useTranslation } from 'react-i18next';
+
+import { FocusTargetCard } from './FocusTargetCard';
+
+export function SessionSummary({ session }: { session: FocusSession }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const { store } = useAppContext();
+  const { changeBlockStatus } = usePlanActions();
+  const block = useQuery(findBlock, session.date, session.blockId);
+  const isCompleted = session.status === 'completed';
+  const offersTick = isCompleted && block !== null && isOpen(block);
+  const closeSummary = () => store.dispatch(focusSlice.actions.closeSummary());
+  return (
+    <Screen>
+      <Column align="center" justify="center" style={commonStyles.grow}>
+        <ProgressRing progress={session.actualMin / session.plannedMin} size={200} strokeWidth={12}>
+          <Icon
+            name={isCompleted ? 'checkmark-circle' : 'flag'}
+            size={36}
+            color={isCompleted ? 'green' : 'indigo'}
+          />
+          <Text preset="title" isCompact>
+            {formatDuration(session.actualMin)}
+          </Text>
+        </ProgressRing>
+        <Text role="heading" preset="title" isCentered>
+          {t(`focus.summary.${session.status}.title`)}
+        </Text>
+        <Text color="secondary" isCentered>
+          {t(`focus.summary.${session.status}.message`)}
+        </Text>
+        {block && <Tag {...getBlockCategory(block)} label={getBlockTitle(t, block)} />}
+      </Column>
+      <FocusTargetCard />
+      {offersTick && (
+        <Button
+          icon="checkmark"
+          label={t('focus.tickBlock')}
+          onPress={() => changeBlockStatus(block, 'done').then(closeSummary)}
+        />
+      )}
+      <Button
+        variant={offersTick ? 'secondary' : 'primary'}
+        label={t(offersTick ? 'common.notNow' : 'common.done')}
+        onPress={closeSummary}
+      />
+    </Screen>
+  );
+}

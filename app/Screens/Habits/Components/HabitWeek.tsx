@@ -1,0 +1,74 @@
+import { commonStyles } from '@Components/commonStyles';
+import { Icon } from '@Components/Icon';
+import { Row } from '@Components/Stack';
+import { Caption } from '@Components/Text';
+import { Touchable } from '@Components/Touchable';
+import type { IconName } from '@Constants/categories';
+import { useFormatter, useTheme } from '@Contexts/contexts';
+import type { Habit } from '@Domain/Habits/habit';
+import type { HabitDay } from '@Domain/Habits/habitDay';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useChangeHabitStatus } from '../hooks/useChangeHabitStatus';
+
+const STATE_ICONS: Partial<Record<HabitDay['state'], IconName>> = {
+  done: 'checkmark',
+  skipped: 'play-skip-forward',
+};
+
+interface HabitWeekProps {
+  habit: Habit;
+  days: HabitDay[];
+  isEditable: boolean;
+}
+
+/** The last days of a habit. A tap ticks or unticks a day, and a long press skips it. */
+export function HabitWeek({ habit, days, isEditable }: HabitWeekProps) {
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+  const { formatDate } = useFormatter();
+  const changeStatus = useChangeHabitStatus(habit);
+  const stateStyles: Record<HabitDay['state'], ViewStyle> = {
+    done: { backgroundColor: tones.green.fill },
+    skipped: { backgroundColor: colors.field },
+    missed: { backgroundColor: colors.field },
+    due: { borderWidth: 1.5, borderColor: tones.green.text },
+    notDue: { backgroundColor: colors.field, transform: [{ scale: 0.25 }] },
+  };
+  return (
+    <Row gap={0}>
+      {days.map(({ date, state }) => {
+        const icon = STATE_ICONS[state];
+        return (
+          <Touchable
+            key={date}
+            role="checkbox"
+            aria-label={`${habit.name}, ${formatDate(date, 'weekday')}, ${t(`habits.states.${state}`)}`}
+            aria-checked={state === 'done'}
+            accessibilityActions={[{ name: 'longpress', label: t('block.skip') }]}
+            onAccessibilityAction={() => changeStatus(date, 'skipped')}
+            disabled={!isEditable}
+            onPress={() => changeStatus(date, state === 'done' ? 'open' : 'done')}
+            onLongPress={() => changeStatus(date, 'skipped')}
+            style={styles.day}
+          >
+            <View style={[styles.circle, commonStyles.centered, stateStyles[state]]}>
+              {icon && (
+                <Icon name={icon} size={15} color={state === 'done' ? 'onTone' : 'secondary'} />
+              )}
+            </View>
+            <Caption preset="small" isCompact>
+              {formatDate(date, 'shortWeekday')}
+            </Caption>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: 4 },
+  circle: { width: 28, height: 28, borderRadius: 14 },
+});

@@ -1,0 +1,163 @@
+import { Button, IconButton } from '@Components/Button';
+import { Card } from '@Components/Card';
+import { Notice } from '@Components/Notice';
+import { Screen } from '@Components/Screen';
+import { ChoiceSheet } from '@Components/Sheet';
+import { Row } from '@Components/Stack';
+import { StatTile } from '@Components/StatTile';
+import { Caption, Text } from '@Components/Text';
+import { CATEGORIES } from '@Constants/categories';
+import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import type { Habit } from '@Domain/Habits/habit';
+import type { HabitDay } from '@Domain/Habits/habitDay';
+import { useQuery } from '@Hooks/useQuery';
+import { useRunAction } from '@Hooks/useRunAction';
+import { formatPercent } from '@Locales/formatPercent';
+import { joinDetails } from '@Locales/joinDetails';
+import { useNavigation } from '@react-navigation/native';
+import type { ScreenRouteProps } from '@Routes/routeParams';
+import type { AppContext } from '@UseCases/context';
+import { deleteHabit, setHabitArchived } from '@UseCases/Habits/editHabits';
+import { canActivateHabit } from '@UseCases/Habits/habitAccess';
+import { readHabitHistory } from '@UseCases/Habits/readHabits';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { HabitWeek } from './Components/HabitWeek';
+import { HistoryGrid } from './Components/HistoryGrid';
+import { describeHabit } from './habitDisplay';
+import { HabitSheet } from './HabitSheet';
+import { useChangeHabitStatus } from './hooks/useChangeHabitStatus';
+
+function HabitActions({
+  habit,
+  today,
+  isEditable,
+}: {
+  habit: Habit;
+  today: HabitDay;
+  isEditable: boolean;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const openSheet = useOpenSheet();
+  const changeStatus = useChangeHabitStatus(habit);
+  const canActivate = useQuery(canActivateHabit);
+
+  function toggleArchived() {
+    if (habit.archived && !canActivate) return navigation.navigate('Paywall', { source: 'habits' });
+    return runAction((context) => setHabitArchived(context, habit, !habit.archived));
+  }
+
+  function removeHabit(context: AppContext) {
+    deleteHabit(context, habit);
+    navigation.goBack();
+  }
+
+  const confirmation = (
+    <ChoiceSheet
+      title={t('habits.deleteTitle')}
+      message={t('habits.deleteMessage')}
+      choices={[
+        {
+          label: t('habits.deleteConfirm'),
+          variant: 'danger',
+          onPress: () => runAction(removeHabit),
+        },
+      ]}
+    />
+  );
+  return (
+    <>
+      {isEditable && today.state === 'due' && (
+        <Button
+          variant="secondary"
+          icon="play-skip-forward-outline"
+          label={t('habits.skipToday')}
+          onPress={() => changeStatus(today.date, 'skipped')}
+        />
+      )}
+      <Row align="stretch">
+        <Button
+          fill
+          variant="secondary"
+          label={t(habit.archived ? 'habits.unarchive' : 'habits.archive')}
+          onPress={toggleArchived}
+        />
+        <Button
+          fill
+          variant="danger"
+          label={t('common.delete')}
+          onPress={() => openSheet(confirmation)}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function HabitScreen({ route }: ScreenRouteProps<'Habit'>) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const history = useQuery(readHabitHistory, route.params.habitId);
+  if (history === null) return null;
+  const { habit, isEditable, streak, bestStreak, completionPercent, days } = history;
+  return (
+    <Screen
+      title={t('habits.one')}
+      headerAction={
+        isEditable && (
+          <IconButton
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() => openSheet(<HabitSheet habit={habit} />)}
+          />
+        )
+      }
+    >
+      <View>
+        <Text preset="title">{habit.name}</Text>
+        <Caption>
+          {joinDetails([
+            habit.archived && t('habits.archived'),
+            describeHabit(t, formatter, habit),
+          ])}
+        </Caption>
+      </View>
+      {!isEditable && !habit.archived && (
+        <Notice
+          category={CATEGORIES.premium}
+          title={t('habits.readOnlyShort')}
+          message={t('habits.readOnly')}
+          action={{
+            label: t('paywall.see'),
+            onPress: () => navigation.navigate('Paywall', { source: 'habits' }),
+          }}
+        />
+      )}
+      <Row gap={8} align="stretch">
+        <StatTile label={t('habits.currentStreak')} value={String(streak)} color="orange" />
+        <StatTile label={t('habits.bestStreak')} value={String(bestStreak)} />
+        <StatTile
+          label={t('habits.completion')}
+          value={formatPercent(t, completionPercent)}
+          color="green"
+        />
+      </Row>
+      <Card gap={6}>
+        <HabitWeek habit={habit} days={days.slice(-7)} isEditable={isEditable} />
+        {isEditable && (
+          <Caption preset="small" isCentered>
+            {t('habits.correctionHint')}
+          </Caption>
+        )}
+      </Card>
+      <Card>
+        <HistoryGrid days={days} />
+      </Card>
+      <HabitActions habit={habit} today={days[days.length - 1]} isEditable={isEditable} />
+    </Screen>
+  );
+}

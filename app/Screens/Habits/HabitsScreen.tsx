@@ -1,0 +1,71 @@
+import { IconButton } from '@Components/Button';
+import { Card } from '@Components/Card';
+import { calculateProgress, ProgressBar } from '@Components/Charts/ProgressBar';
+import { commonStyles } from '@Components/commonStyles';
+import { EmptyState } from '@Components/EmptyState';
+import { Screen, useBottomClearance } from '@Components/Screen';
+import { Text } from '@Components/Text';
+import { UpgradePrompt } from '@Components/UpgradePrompt';
+import { CATEGORIES } from '@Constants/categories';
+import { useOpenSheet } from '@Contexts/contexts';
+import { useQuery } from '@Hooks/useQuery';
+import { useNavigation } from '@react-navigation/native';
+import { canActivateHabit } from '@UseCases/Habits/habitAccess';
+import { listHabitViews, readTodayHabitProgress } from '@UseCases/Habits/readHabits';
+import { sortBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { HabitCard } from './Components/HabitCard';
+import { HabitSheet } from './HabitSheet';
+
+export function HabitsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const views = useQuery(listHabitViews);
+  const progress = useQuery(readTodayHabitProgress);
+  const canAdd = useQuery(canActivateHabit);
+  const bottomClearance = useBottomClearance();
+  const addAction = {
+    label: t('habits.add'),
+    onPress: () =>
+      canAdd ? openSheet(<HabitSheet />) : navigation.navigate('Paywall', { source: 'habits' }),
+  };
+  const progressCard = (
+    <Card gap={8}>
+      <Text preset="headline">{t('habits.todayProgress', { ...progress })}</Text>
+      <ProgressBar
+        progress={calculateProgress(progress.doneCount, progress.dueCount)}
+        tone="green"
+      />
+    </Card>
+  );
+  return (
+    <Screen
+      hasOwnScroll
+      title={t('habits.title')}
+      headerAction={views.length > 0 && <IconButton icon="add" {...addAction} />}
+    >
+      <FlatList
+        data={sortBy(views, [({ habit }) => habit.archived])}
+        keyExtractor={({ habit }) => habit.id}
+        renderItem={({ item }) => <HabitCard view={item} />}
+        initialNumToRender={6}
+        maxToRenderPerBatch={3}
+        windowSize={3}
+        contentContainerStyle={[commonStyles.scrollContent, { paddingBottom: bottomClearance }]}
+        ListHeaderComponent={progress.dueCount > 0 ? progressCard : null}
+        ListFooterComponent={canAdd ? null : <UpgradePrompt name="habits" />}
+        ListEmptyComponent={
+          <EmptyState
+            category={CATEGORIES.habits}
+            title={t('habits.emptyTitle')}
+            message={t('habits.emptyMessage')}
+            action={addAction}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { ProgressRing } from '@Components/Charts/ProgressRing';
+import { Caption } from '@Components/Text';
+import { Touchable } from '@Components/Touchable';
+import { COMPACT_FONT_SCALE, MOTION_MS } from '@Constants/layout';
+import { TEXT_PRESETS } from '@Constants/typography';
+import { useOpenSheet, useTheme } from '@Contexts/contexts';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AnimatedRollingNumber } from 'react-native-animated-rolling-numbers';
+
+import { BatterySheet } from './BatterySheet';
+
+const ROLL_ANIMATION = { duration: MOTION_MS };
+const DIGIT_PROPS = { maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+
+export function BatteryGauge({ value }: { value: number }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const openSheet = useOpenSheet();
+  return (
+    <Touchable
+      aria-label={`${t('metrics.bodyBattery')} ${value}`}
+      onPress={() => openSheet(<BatterySheet />)}
+      style={styles.gauge}
+    >
+      <ProgressRing isGauge progress={value / 100} size={128} strokeWidth={11}>
+        <View aria-hidden>
+          <AnimatedRollingNumber
+            value={value}
+            spinningAnimationConfig={ROLL_ANIMATION}
+            textProps={DIGIT_PROPS}
+            textStyle={[TEXT_PRESETS.display, styles.digit, { color: colors.text }]}
+          />
+        </View>
+        <Caption preset="small" isCompact style={styles.label}>
+          {t('metrics.bodyBattery')}
+        </Caption>
+      </ProgressRing>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The open quarter of the gauge needs no room below it.
+  gauge: { marginBottom: -16 },
+  digit: { fontVariant: ['tabular-nums'] },
+  label: { marginTop: -4 },
+});

@@ -1,0 +1,121 @@
+import type { Action } from '@Components/Button';
+import { commonStyles } from '@Components/commonStyles';
+import { Icon } from '@Components/Icon';
+import { Text } from '@Components/Text';
+import { Touchable } from '@Components/Touchable';
+import { CATEGORIES, type Category } from '@Constants/categories';
+import { MIN_TOUCH_SIZE } from '@Constants/layout';
+import { useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
+import type { SignalName } from '@Domain/Scores/signal';
+import { useHealthProviderName } from '@Hooks/useHealthProviderName';
+import { usePlanActions } from '@Hooks/usePlanActions';
+import { useQuery } from '@Hooks/useQuery';
+import { joinDetails } from '@Locales/joinDetails';
+import { useNavigation } from '@react-navigation/native';
+import { IntakeSheet } from '@Screens/Intake/IntakeSheet';
+import { readHealthLinkStatus } from '@UseCases/Health/readHealth';
+import type { TodayOverview } from '@UseCases/Scores/readTodayOverview';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BatterySheet } from './BatterySheet';
+
+const SIGNAL_CATEGORIES: Record<SignalName, Category> = {
+  lateCaffeine: CATEGORIES.warning,
+  overCap: CATEGORIES.warning,
+  lowHrv: { icon: 'pulse', tone: 'amber' },
+  shortSleep: { icon: 'bed', tone: 'amber' },
+  sleepTime: CATEGORIES.sleepMin,
+  windDown: CATEGORIES.shutdown,
+  missedBlocks: { icon: 'time', tone: 'amber' },
+  lowBattery: { icon: 'battery-dead', tone: 'amber' },
+  peakSoon: { icon: 'trending-up', tone: 'indigo' },
+  peakNow: CATEGORIES.deep,
+  lastCoffee: CATEGORIES.caffeine,
+  behindOnWater: CATEGORIES.water,
+  dipNow: CATEGORIES.rest,
+  allDone: CATEGORIES.success,
+  steady: { icon: 'partly-sunny', tone: 'indigo' },
+};
+
+function CardLine({ category, label, onPress }: Action & { category: Category }) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.line, { borderColor: colors.border }]}
+    >
+      <Icon name={category.icon} size={18} color={category.tone} />
+      <Text style={commonStyles.fill}>{label}</Text>
+      <Icon name="chevron-forward" size={17} color="secondary" />
+    </Touchable>
+  );
+}
+
+export function SignalLine({ overview }: { overview: TodayOverview }) {
+  const { t } = useTranslation();
+  const { formatDuration, formatClockTime } = useFormatter();
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const { openTab, rebuildPlan } = usePlanActions();
+  const { signal, nowMin, forecast, goals, frame, missedCount } = overview;
+
+  function actOnSignal() {
+    switch (signal) {
+      case 'lateCaffeine':
+      case 'overCap':
+      case 'lastCoffee':
+        return navigation.navigate('Intake');
+      case 'lowHrv':
+      case 'shortSleep':
+      case 'lowBattery':
+        return openSheet(<BatterySheet />);
+      case 'sleepTime':
+      case 'windDown':
+      case 'allDone':
+        return navigation.navigate('Shutdown');
+      case 'missedBlocks':
+        return rebuildPlan(frame.date);
+      case 'peakNow':
+        return openTab('Focus');
+      case 'behindOnWater':
+        return openSheet(<IntakeSheet kind="water" />);
+      default:
+        return navigation.navigate('EnergyTwin');
+    }
+  }
+
+  const label = t(`signals.${signal}`, {
+    count: missedCount,
+    duration: formatDuration(forecast.curve.peak.start - nowMin),
+    time: formatClockTime(goals.caffeineCutoff),
+  });
+  return <CardLine category={SIGNAL_CATEGORIES[signal]} label={label} onPress={actOnSignal} />;
+}
+
+/** Offers to link Health until a value has arrived. */
+export function HealthLine() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const providerName = useHealthProviderName();
+  if (useQuery(readHealthLinkStatus) === 'linked') return null;
+  return (
+    <CardLine
+      category={CATEGORIES.health}
+      label={joinDetails([providerName, t('common.notLinked')])}
+      onPress={() => navigation.navigate('Health')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+  },
+});

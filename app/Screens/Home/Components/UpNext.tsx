@@ -1,0 +1,142 @@
+import { BlockCheckButton, BlockFocusButton, BlockRow } from '@Components/BlockRow';
+import { LinkButton } from '@Components/Button';
+import { Card, ListCard } from '@Components/Card';
+import { ProgressBar } from '@Components/Charts/ProgressBar';
+import { commonStyles } from '@Components/commonStyles';
+import { Illustration } from '@Components/Illustration';
+import { SectionHeader } from '@Components/SectionHeader';
+import { Column, Row } from '@Components/Stack';
+import { Caption, Text } from '@Components/Text';
+import { CATEGORIES, getBlockCategory } from '@Constants/categories';
+import { GAP } from '@Constants/layout';
+import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { isWorkType } from '@Domain/Plan/block';
+import { containsPoint, getLength } from '@Domain/Time/interval';
+import type { LocalDate } from '@Domain/Time/localDate';
+import { useIsNarrow } from '@Hooks/useContentWidth';
+import { usePlanActions } from '@Hooks/usePlanActions';
+import { useQuery } from '@Hooks/useQuery';
+import { useNavigation } from '@react-navigation/native';
+import { BlockSheet } from '@Screens/Plan/BlockEdit/BlockSheet';
+import { useAppSelector } from '@Store/store';
+import type { BlockView } from '@UseCases/Plan/describeBlocks';
+import type { TodayOverview } from '@UseCases/Scores/readTodayOverview';
+import { countOpenTasks } from '@UseCases/Tasks/readTaskGroups';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+interface UpNextProps {
+  date: LocalDate;
+  nowMin: number;
+  phase: TodayOverview['phase'];
+  views: BlockView[];
+}
+
+function NextBlockRow({
+  view,
+  nowMin,
+  offersFocus,
+}: {
+  view: BlockView;
+  nowMin: number;
+  offersFocus: boolean;
+}) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const openSheet = useOpenSheet();
+  const { changeBlockStatus } = usePlanActions();
+  const { block, interval } = view;
+  return (
+    <View>
+      <BlockRow
+        view={view}
+        onPress={() => openSheet(<BlockSheet date={block.date} block={block} />)}
+        trailing={
+          <Row gap={0} style={styles.controls}>
+            {offersFocus && <BlockFocusButton block={block} />}
+            <BlockCheckButton view={view} onChangeStatus={changeBlockStatus} />
+          </Row>
+        }
+      />
+      {containsPoint(interval, nowMin) && (
+        <Row gap={8} style={styles.progress}>
+          <View style={commonStyles.fill}>
+            <ProgressBar
+              progress={(nowMin - interval.start) / getLength(interval)}
+              tone={getBlockCategory(block).tone}
+            />
+          </View>
+          <Caption preset="small">
+            {t('home.timeLeft', { duration: formatDuration(interval.end - nowMin) })}
+          </Caption>
+        </Row>
+      )}
+    </View>
+  );
+}
+
+function NothingNext({ date, phase }: Pick<UpNextProps, 'date' | 'phase'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { rebuildPlan } = usePlanActions();
+  const hasTasks = useQuery(countOpenTasks) > 0;
+  const closeDay = { label: t('shutdown.open'), onPress: () => navigation.navigate('Shutdown') };
+  const rebuild = { label: t('plan.rebuild'), onPress: () => rebuildPlan(date) };
+  const states = {
+    noTasks: {
+      category: CATEGORIES.task,
+      action: { label: t('home.addTasks'), onPress: () => navigation.navigate('Tasks') },
+    },
+    noPlan: { category: CATEGORIES.deep, action: rebuild },
+    nothingLeft: { category: CATEGORIES.rest, action: rebuild },
+    allDone: { category: CATEGORIES.success, action: closeDay },
+    lateEvening: { category: CATEGORIES.shutdown, action: closeDay },
+  };
+  const state = phase === 'noPlan' && !hasTasks ? 'noTasks' : phase;
+  return (
+    <Card style={styles.emptyCard}>
+      <Row gap={14}>
+        <Illustration category={states[state].category} scale={useIsNarrow() ? 0.42 : 0.56} />
+        <Column fill gap={2} align="flex-start">
+          <Text role="heading" preset="headline">
+            {t(`home.empty.${state}.title`)}
+          </Text>
+          <Caption>{t(`home.empty.${state}.message`)}</Caption>
+          <LinkButton {...states[state].action} />
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function UpNext({ date, nowMin, phase, views }: UpNextProps) {
+  const { t } = useTranslation();
+  const { openTab } = usePlanActions();
+  const isFocusing = useAppSelector(({ focus }) => focus.activeSession !== null);
+  if (views.length === 0) return <NothingNext date={date} phase={phase} />;
+  const focusView = isFocusing ? undefined : views.find(({ block }) => isWorkType(block.type));
+  return (
+    <>
+      <SectionHeader
+        title={t('home.upNext')}
+        action={{ label: t('home.fullPlan'), onPress: () => openTab('Plan', {}) }}
+      />
+      <ListCard>
+        {views.map((view) => (
+          <NextBlockRow
+            key={view.block.id}
+            view={view}
+            nowMin={nowMin}
+            offersFocus={view === focusView}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyCard: { padding: GAP },
+  controls: { marginHorizontal: -6 },
+  progress: { marginLeft: 64, marginRight: 16, marginTop: -6 },
+});

@@ -1,0 +1,87 @@
+import { ListCard } from '@Components/Card';
+import { Disclaimer } from '@Components/Disclaimer';
+import { PromptCard } from '@Components/GradientCard';
+import { ListRow } from '@Components/ListRow';
+import { Screen } from '@Components/Screen';
+import { SectionHeader } from '@Components/SectionHeader';
+import { TabHeader } from '@Components/TabHeader';
+import { useFormatter } from '@Contexts/contexts';
+import type { CheckIn } from '@Domain/CheckIn/checkIn';
+import { wrapMinute } from '@Domain/Time/clockTime';
+import { HOUR_MIN } from '@Domain/Time/units';
+import { useQuery } from '@Hooks/useQuery';
+import { useRefreshControl } from '@Hooks/useRefreshControl';
+import { useNavigation } from '@react-navigation/native';
+import { HealthRow } from '@Screens/Health/Components/HealthRow';
+import { readTodayOverview } from '@UseCases/Scores/readTodayOverview';
+import { useTranslation } from 'react-i18next';
+
+import { AutopilotNotice } from './Components/AutopilotNotice';
+import { QuickLog } from './Components/QuickLog';
+import { ScoreCard } from './Components/ScoreCard';
+import { ThemeSwitch } from './Components/ThemeSwitch';
+import { UpNext } from './Components/UpNext';
+
+function getDayPart(nowMin: number) {
+  const hour = wrapMinute(nowMin) / HOUR_MIN;
+  if (hour >= 4 && hour < 12) return 'morning';
+  return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
+}
+
+function CheckInRow({ checkIn }: { checkIn: CheckIn | null }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        category={{ icon: 'sunny', tone: 'amber' }}
+        title={t(checkIn ? 'home.editCheckIn' : 'checkIn.title')}
+        subtitle={checkIn ? t('home.checkInSummary', checkIn) : t('checkIn.question')}
+        onPress={() => navigation.navigate('CheckIn')}
+      />
+      <HealthRow onPress={() => navigation.navigate('Health')} />
+    </ListCard>
+  );
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const navigation = useNavigation();
+  const overview = useQuery(readTodayOverview);
+  const { frame, nowMin, recovery, phase } = overview;
+  const refreshControl = useRefreshControl();
+  const isCheckInDue = recovery.checkIn === null && (phase !== 'lateEvening' || !overview.hasPlan);
+
+  return (
+    <Screen
+      refreshControl={refreshControl}
+      header={
+        <TabHeader
+          overline={formatDate(frame.date, 'full')}
+          title={t(`home.greetings.${getDayPart(nowMin)}`)}
+        >
+          <ThemeSwitch />
+        </TabHeader>
+      }
+    >
+      <ScoreCard overview={overview} showsCurve={!isCheckInDue} />
+      <Disclaimer />
+      {isCheckInDue && (
+        <PromptCard
+          title={t('checkIn.question')}
+          message={t('home.checkInHint')}
+          action={{ label: t('home.checkIn'), onPress: () => navigation.navigate('CheckIn') }}
+        />
+      )}
+      <AutopilotNotice />
+      <SectionHeader
+        title={t('home.quickLog')}
+        action={{ label: t('intake.title'), onPress: () => navigation.navigate('Intake') }}
+      />
+      <QuickLog overview={overview} />
+      <UpNext date={frame.date} nowMin={nowMin} phase={phase} views={overview.nextBlocks} />
+      {!isCheckInDue && <CheckInRow checkIn={recovery.checkIn} />}
+    </Screen>
+  );
+}

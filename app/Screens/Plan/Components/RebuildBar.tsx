@@ -1,0 +1,106 @@
+import { type Action, Button } from '@Components/Button';
+import { commonStyles } from '@Components/commonStyles';
+import { Icon } from '@Components/Icon';
+import { Column, Row } from '@Components/Stack';
+import { Caption, Text } from '@Components/Text';
+import { Touchable } from '@Components/Touchable';
+import { COMPACT_FONT_SCALE, GAP, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
+import { useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
+import { usePlanActions } from '@Hooks/usePlanActions';
+import { useQuery } from '@Hooks/useQuery';
+import type { Formatter } from '@Locales/createFormatter';
+import { joinDetails } from '@Locales/joinDetails';
+import { listUnplacedTasks, type Timeline } from '@UseCases/Plan/readTimeline';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { UnplacedSheet } from './UnplacedSheet';
+
+function describePlan(t: TFunction, { formatDuration }: Formatter, timeline: Timeline): string {
+  const { summary, deepWorkMin, blockCount, doneCount, isPast } = timeline;
+  if (blockCount === 0) return t(isPast ? 'plan.summary.emptyPast' : 'plan.summary.empty');
+  if (isPast) return t('plan.summary.past', { doneCount, blockCount });
+  if (summary === null) return t('plan.summary.notBuilt');
+  if (summary.isOverBudget) return t('plan.summary.overBudget');
+  if (deepWorkMin === 0) return t('plan.summary.noDeepWork');
+  return t(`plan.summary.${summary.cause}`, { duration: formatDuration(deepWorkMin) });
+}
+
+function AlertButton({ label, actionLabel, onPress }: Action & { actionLabel?: string }) {
+  const { tones } = useTheme();
+  return (
+    <Touchable
+      aria-label={joinDetails([label, actionLabel])}
+      onPress={() => onPress()}
+      style={[styles.alert, { backgroundColor: tones.amber.tint }]}
+    >
+      <Icon name="alert-circle" size={18} color="amber" />
+      <Text preset="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={commonStyles.fill}>
+        {label}
+      </Text>
+      {actionLabel && (
+        <Text preset="captionStrong" color="amber" isCompact>
+          {actionLabel}
+        </Text>
+      )}
+      <Icon name="chevron-forward" size={16} color="amber" />
+    </Touchable>
+  );
+}
+
+/** Explains the plan, offers to rebuild it, and points out what needs attention. */
+export function RebuildBar({ timeline }: { timeline: Timeline }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const openSheet = useOpenSheet();
+  const { rebuildPlan } = usePlanActions();
+  const { isPast, missedCount, collisionCount } = timeline;
+  const { date } = timeline.schedule.frame;
+  const unplacedCount = useQuery(listUnplacedTasks, date).length;
+  const rebuildDate = () => rebuildPlan(date);
+  return (
+    <Column gap={8} style={[commonStyles.inset, styles.bar]}>
+      <Row style={styles.summary}>
+        <Caption
+          aria-live="polite"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={commonStyles.fill}
+        >
+          {describePlan(t, formatter, timeline)}
+        </Caption>
+        {!isPast && <Button isSmall icon="sync" label={t('plan.rebuild')} onPress={rebuildDate} />}
+      </Row>
+      {!isPast && collisionCount + missedCount > 0 && (
+        <AlertButton
+          label={
+            collisionCount > 0
+              ? t('plan.collisions', { count: collisionCount })
+              : t('plan.missed', { count: missedCount })
+          }
+          actionLabel={t('plan.replan')}
+          onPress={rebuildDate}
+        />
+      )}
+      {!isPast && unplacedCount > 0 && (
+        <AlertButton
+          label={t('plan.unplaced.count', { count: unplacedCount })}
+          onPress={() => openSheet(<UnplacedSheet date={date} />)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: 2, paddingBottom: 10 },
+  summary: { minHeight: MIN_TOUCH_SIZE },
+  alert: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: GAP,
+    borderRadius: RADIUS.tile,
+  },
+});

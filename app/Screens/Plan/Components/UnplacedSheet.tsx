@@ -1,0 +1,121 @@
+import { Button } from '@Components/Button';
+import { Card } from '@Components/Card';
+import { Notice } from '@Components/Notice';
+import { Sheet } from '@Components/Sheet';
+import { Row } from '@Components/Stack';
+import { Caption, Text } from '@Components/Text';
+import { CATEGORIES } from '@Constants/categories';
+import { useCurrentSheet, useFormatter, useOpenSheet } from '@Contexts/contexts';
+import type { UnplacedTask } from '@Domain/Plan/dayPlan';
+import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
+import { usePlanActions } from '@Hooks/usePlanActions';
+import { useQuery } from '@Hooks/useQuery';
+import { useRunAction } from '@Hooks/useRunAction';
+import { useShowUndoToast } from '@Hooks/useShowUndoToast';
+import { joinDetails } from '@Locales/joinDetails';
+import { TaskSheet } from '@Screens/Tasks/TaskSheet';
+import type { AppContext } from '@UseCases/context';
+import { listUnplacedTasks, type UnplacedTaskView } from '@UseCases/Plan/readTimeline';
+import { postponeTask } from '@UseCases/Tasks/editTasks';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+const PAGE_SIZE = 12;
+
+function isOutsideWorkHours(reason: UnplacedTask['reason']): boolean {
+  return reason === 'dayOff' || reason === 'afterWork';
+}
+
+function UnplacedCard({
+  date,
+  task,
+  reason,
+  isPartlyPlaced,
+}: UnplacedTaskView & { date: LocalDate }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const runAction = useRunAction();
+  const showUndoToast = useShowUndoToast();
+  const openSheet = useOpenSheet();
+
+  function moveToNextDay(context: AppContext) {
+    postponeTask(context, task, shiftDate(date, 1));
+    showUndoToast({ message: t('plan.unplaced.postponed') }, () =>
+      postponeTask(context, task, task.earliestDate),
+    );
+  }
+
+  return (
+    <Card gap={8}>
+      <View>
+        <Text preset="label">{task.title}</Text>
+        <Caption>
+          {joinDetails([
+            isPartlyPlaced ? t('plan.unplaced.partlyPlaced') : formatDuration(task.durationMin),
+            t(`plan.unplaced.reasons.${reason}`),
+          ])}
+        </Caption>
+      </View>
+      <Row gap={8} wrap>
+        {!isOutsideWorkHours(reason) && !isPartlyPlaced && (
+          <Button
+            isSmall
+            variant="secondary"
+            icon="arrow-forward"
+            label={t('plan.unplaced.nextDay')}
+            onPress={() => runAction(moveToNextDay)}
+          />
+        )}
+        <Button
+          isSmall
+          variant="secondary"
+          icon="create-outline"
+          label={t(reason === 'noGap' ? 'plan.unplaced.shorten' : 'common.edit')}
+          onPress={() => openSheet(<TaskSheet task={task} />)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+/** Lists the tasks that the last rebuild left out, each with the reason and a next step. */
+export function UnplacedSheet({ date }: { date: LocalDate }) {
+  const { t } = useTranslation();
+  const unplacedTasks = useQuery(listUnplacedTasks, date);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { closeSheet } = useCurrentSheet();
+  const { rebuildPlan } = usePlanActions();
+
+  function planAnyway() {
+    closeSheet();
+    return rebuildPlan(date, { includesWorkTasks: true });
+  }
+
+  return (
+    <Sheet
+      title={t('plan.unplaced.title')}
+      footer={
+        unplacedTasks.some(({ reason }) => isOutsideWorkHours(reason)) && (
+          <Button label={t('plan.unplaced.planAnyway')} onPress={planAnyway} />
+        )
+      }
+    >
+      {unplacedTasks.length === 0 ? (
+        <Notice category={CATEGORIES.success} title={t('plan.unplaced.none')} />
+      ) : (
+        <Caption>{t('plan.unplaced.hint')}</Caption>
+      )}
+      {unplacedTasks.slice(0, visibleCount).map((unplaced) => (
+        <UnplacedCard key={unplaced.task.id} date={date} {...unplaced} />
+      ))}
+      {unplacedTasks.length > visibleCount && (
+        <Button
+          variant="text"
+          label={t('common.showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Sheet>
+  );
+}

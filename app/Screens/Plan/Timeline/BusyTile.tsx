@@ -1,0 +1,61 @@
+import { commonStyles } from '@Components/commonStyles';
+import { Icon } from '@Components/Icon';
+import { Caption } from '@Components/Text';
+import { RADIUS } from '@Constants/layout';
+import { useFormatter, useTheme } from '@Contexts/contexts';
+import type { BusyTime } from '@UseCases/Plan/readTimeline';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getLaneStyle, type Lane } from './assignLanes';
+
+interface BusyTileProps {
+  busy: BusyTime;
+  lane: Lane;
+  top: number;
+  height: number;
+}
+
+/** Time that the plan cannot use, such as a calendar event. */
+export function BusyTile({ busy, lane, top, height }: BusyTileProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatInterval } = useFormatter();
+  return (
+    <View
+      accessible
+      style={[
+        styles.tile,
+        getLaneStyle(lane.index, lane.count),
+        { top, height, borderColor: colors.secondary, backgroundColor: colors.background },
+      ]}
+    >
+      {lane.count === 1 && (
+        <View style={styles.icon}>
+          <Icon name="calendar-outline" size={17} color="secondary" />
+        </View>
+      )}
+      <View style={commonStyles.fill}>
+        <Caption preset="captionStrong" isCompact>
+          {busy.title || t('plan.busy')}
+        </Caption>
+        <Caption preset="small" isCompact>
+          {formatInterval(busy)}
+        </Caption>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexDirection: 'row',
+    gap: 8,
+    paddingHorizontal: 9,
+    paddingVertical: 4,
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+  },
+  icon: { paddingTop: 7 },
+});

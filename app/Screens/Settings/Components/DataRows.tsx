@@ -1,0 +1,52 @@
+import { ListCard } from '@Components/Card';
+import { ListRow } from '@Components/ListRow';
+import { ChoiceSheet } from '@Components/Sheet';
+import { CATEGORIES } from '@Constants/categories';
+import { useOpenSheet } from '@Contexts/contexts';
+import { useRunAction } from '@Hooks/useRunAction';
+import { useNavigation } from '@react-navigation/native';
+import { useLastExportText } from '@Screens/Data/hooks/useLastExportText';
+import { deleteAllData } from '@UseCases/Data/deleteAllData';
+import { useTranslation } from 'react-i18next';
+
+export function DataRows() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const openSheet = useOpenSheet();
+  const confirmation = (
+    <ChoiceSheet
+      title={t('data.deleteTitle')}
+      message={t('data.deleteMessage')}
+      choices={[
+        { label: t('data.exportFirst'), onPress: () => navigation.navigate('Export') },
+        {
+          label: t('data.deleteConfirm'),
+          variant: 'danger',
+          onPress: () => runAction(deleteAllData),
+        },
+      ]}
+    />
+  );
+  return (
+    <ListCard>
+      <ListRow
+        category={CATEGORIES.export}
+        title={t('data.export')}
+        subtitle={useLastExportText()}
+        onPress={() => navigation.navigate('Export')}
+      />
+      <ListRow
+        category={CATEGORIES.import}
+        title={t('data.import')}
+        subtitle={t('data.importHint')}
+        onPress={() => navigation.navigate('Import')}
+      />
+      <ListRow
+        category={{ icon: 'trash', tone: 'red' }}
+        title={t('data.deleteAll')}
+        onPress={() => openSheet(confirmation)}
+      />
+    </ListCard>
+  );
+}

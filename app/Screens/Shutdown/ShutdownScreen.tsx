@@ -1,0 +1,120 @@
+import { BlockRow } from '@Components/BlockRow';
+import { Button } from '@Components/Button';
+import { ListCard } from '@Components/Card';
+import { Disclaimer } from '@Components/Disclaimer';
+import { RatingField } from '@Components/Fields/RatingField';
+import { Screen } from '@Components/Screen';
+import { SectionHeader } from '@Components/SectionHeader';
+import { Row } from '@Components/Stack';
+import { StatTile } from '@Components/StatTile';
+import { Caption, Text } from '@Components/Text';
+import { showToast } from '@Components/Toast';
+import { CATEGORIES } from '@Constants/categories';
+import { useAppContext, useFormatter } from '@Contexts/contexts';
+import { calculateBodyBattery } from '@Domain/Scores/bodyBattery';
+import { calculateIntegrity, sumFocusMin } from '@Domain/Scores/integrity';
+import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
+import { useLeaveScreen } from '@Hooks/useLeaveScreen';
+import { usePlanActions } from '@Hooks/usePlanActions';
+import { useQuery } from '@Hooks/useQuery';
+import { useRunAction } from '@Hooks/useRunAction';
+import { logMood } from '@UseCases/CheckIn/logMood';
+import type { AppContext } from '@UseCases/context';
+import { readTimeline } from '@UseCases/Plan/readTimeline';
+import { rebuildDay } from '@UseCases/Plan/rebuildDay';
+import { readDayRecords } from '@UseCases/Scores/readDayRecords';
+import { getShutdownDate } from '@UseCases/Shutdown/closeDay';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DayReview } from './Components/DayReview';
+
+const PREVIEW_BLOCK_COUNT = 4;
+
+function readDayScores(context: AppContext, date: LocalDate) {
+  const day = readDayRecords(context, date);
+  return {
+    integrity: calculateIntegrity(day).score,
+    bodyBattery: calculateBodyBattery(day.recovery, day.blocks, context.clock.getNowMs())
+      .currentValue,
+    focusMin: sumFocusMin(day),
+  };
+}
+
+function TomorrowPreview({ date }: { date: LocalDate }) {
+  const { t } = useTranslation();
+  const runAction = useRunAction();
+  const { announceEdit } = usePlanActions();
+  const { views, summary } = useQuery(readTimeline, date);
+  const hiddenCount = views.length - PREVIEW_BLOCK_COUNT;
+  return (
+    <>
+      <SectionHeader title={t('common.tomorrow')} />
+      {views.length > 0 && (
+        <ListCard>
+          {views.slice(0, PREVIEW_BLOCK_COUNT).map((view) => (
+            <BlockRow key={view.block.id} view={view} />
+          ))}
+          {hiddenCount > 0 && (
+            <Caption isCentered>{t('shutdown.moreBlocks', { count: hiddenCount })}</Caption>
+          )}
+        </ListCard>
+      )}
+      <Button
+        variant="secondary"
+        icon="sync"
+        label={t(summary ? 'shutdown.replanTomorrow' : 'shutdown.planTomorrow')}
+        onPress={() =>
+          runAction((context) =>
+            announceEdit(t('shutdown.tomorrowPlanned'), rebuildDay(context, date).edit),
+          )
+        }
+      />
+    </>
+  );
+}
+
+export function ShutdownScreen() {
+  const { t } = useTranslation();
+  const { formatHours, formatDate } = useFormatter();
+  const context = useAppContext();
+  const runAction = useRunAction();
+  const leaveScreen = useLeaveScreen();
+  const [date] = useState(() => getShutdownDate(context));
+  const [energy, setEnergy] = useState<number | null>(null);
+  const scores = useQuery(readDayScores, date);
+
+  function finishDay() {
+    if (energy !== null) logMood(context, { mood: null, energy });
+    showToast({ message: t('shutdown.finished'), category: CATEGORIES.shutdown });
+    leaveScreen();
+  }
+
+  return (
+    <Screen
+      title={t('shutdown.title')}
+      footer={
+        <Button icon="moon" label={t('shutdown.finish')} onPress={() => runAction(finishDay)} />
+      }
+    >
+      <View>
+        <Caption>{formatDate(date, 'full')}</Caption>
+        <Text preset="title">{t('shutdown.headline')}</Text>
+      </View>
+      <Row gap={8} align="stretch">
+        <StatTile label={t('metrics.integrity')} value={String(scores.integrity)} color="teal" />
+        <StatTile label={t('metrics.bodyBattery')} value={String(scores.bodyBattery)} color="sky" />
+        <StatTile
+          label={t('metrics.focusMin')}
+          value={formatHours(scores.focusMin)}
+          color="indigo"
+        />
+      </Row>
+      <Disclaimer />
+      <DayReview date={date} />
+      <RatingField scale="energy" value={energy} onChange={setEnergy} />
+      <TomorrowPreview date={shiftDate(date, 1)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import { Button, IconButton } from '@Components/Button';
+import { SegmentedField } from '@Components/Fields/ChoiceFields';
+import { DemandField } from '@Components/Fields/DemandField';
+import { DurationField } from '@Components/Fields/DurationField';
+import { DateField } from '@Components/Fields/PickerFields';
+import { TextField } from '@Components/Fields/TextField';
+import { Sheet } from '@Components/Sheet';
+import { Row } from '@Components/Stack';
+import { showToast } from '@Components/Toast';
+import { useCurrentSheet } from '@Contexts/contexts';
+import {
+  MAX_TASK_MIN,
+  MIN_TASK_MIN,
+  PRIORITIES,
+  type Task,
+  TASK_DEFAULTS,
+  taskInputSchema,
+  TIME_WINDOWS,
+} from '@Domain/Tasks/task';
+import { usePlanActions } from '@Hooks/usePlanActions';
+import { useToday } from '@Hooks/useQuery';
+import { useRunAction } from '@Hooks/useRunAction';
+import { useShowUndoToast } from '@Hooks/useShowUndoToast';
+import { useSubmitSheet } from '@Hooks/useSubmitSheet';
+import { useValidatedForm } from '@Hooks/useValidatedForm';
+import type { AppContext } from '@UseCases/context';
+import { deleteTask, restoreTask } from '@UseCases/Tasks/deleteTask';
+import { addTasks, updateTask } from '@UseCases/Tasks/editTasks';
+import { useTranslation } from 'react-i18next';
+
+/** Edits `task`, or adds a task without it. */
+export function TaskSheet({ task }: { task?: Task }) {
+  const { t } = useTranslation();
+  const runAction = useRunAction();
+  const showUndoToast = useShowUndoToast();
+  const { closeSheet } = useCurrentSheet();
+  const { rebuildPlan } = usePlanActions();
+  const today = useToday();
+  const earliestDate = task?.earliestDate && task.earliestDate > today ? task.earliestDate : null;
+  const form = useValidatedForm(taskInputSchema, {
+    ...TASK_DEFAULTS,
+    title: '',
+    ...task,
+    earliestDate,
+  });
+
+  const saveTask = useSubmitSheet(form, (context, input) => {
+    if (task) updateTask(context, task, input);
+    else addTasks(context, [input]);
+    showToast({
+      message: t('tasks.saved'),
+      action: { label: t('plan.replan'), onPress: () => rebuildPlan(today) },
+    });
+  });
+
+  function removeTask(context: AppContext, removedTask: Task) {
+    const deletedTask = deleteTask(context, removedTask);
+    closeSheet();
+    showUndoToast({ message: t('tasks.deleted') }, () => restoreTask(context, deletedTask));
+  }
+
+  return (
+    <Sheet
+      title={t(task ? 'tasks.edit' : 'tasks.new')}
+      titleColor="indigo"
+      hasUnsavedChanges={form.isDirty}
+      headerActions={
+        task && (
+          <IconButton
+            icon="trash-outline"
+            color="red"
+            label={t('tasks.delete')}
+            onPress={() => runAction((context) => removeTask(context, task))}
+          />
+        )
+      }
+      footer={<Button variant="indigo" label={t('common.save')} onPress={saveTask} />}
+    >
+      <TextField
+        isLabelInline
+        label={t('common.title')}
+        returnKeyType="done"
+        {...form.bindField('title')}
+      />
+      <DurationField
+        label={t('common.duration')}
+        shortestMin={MIN_TASK_MIN}
+        longestMin={MAX_TASK_MIN}
+        presetsMin={[15, 30, 60, 90, 120]}
+        {...form.bindField('durationMin')}
+      />
+      <DemandField tone="indigo" {...form.bindField('demand')} />
+      <SegmentedField
+        label={t('tasks.priority')}
+        tone="indigo"
+        choices={PRIORITIES.map((value) => ({ value, label: t(`tasks.priorities.${value}`) }))}
+        {...form.bindField('priority')}
+      />
+      <SegmentedField
+        label={t('tasks.window')}
+        tone="indigo"
+        choices={TIME_WINDOWS.map((value) => ({ value, label: t(`tasks.windows.${value}`) }))}
+        {...form.bindField('timeWindow')}
+      />
+      <Row align="flex-start">
+        <DateField
+          fill
+          label={t('tasks.dueDate')}
+          {...form.bindField('dueDate')}
+          onClear={() => form.setValues({ dueDate: null })}
+        />
+        <DateField
+          fill
+          label={t('tasks.earliestDate')}
+          limits={{ firstDate: today }}
+          {...form.bindField('earliestDate')}
+          onClear={() => form.setValues({ earliestDate: null })}
+        />
+      </Row>
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { Icon } from '@Components/Icon';
+import { Column } from '@Components/Stack';
+import { Caption } from '@Components/Text';
+import { RADIUS } from '@Constants/layout';
+import { useAppContext, useTheme } from '@Contexts/contexts';
+import { findImageUri } from '@UseCases/Vision/visionCards';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+
+/** Fills its parent. A missing file shows a placeholder. */
+export function CardImage({
+  imageName,
+  resizeMode,
+}: {
+  imageName: string;
+  resizeMode: 'cover' | 'contain';
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const uri = findImageUri(useAppContext(), imageName);
+  return (
+    <Column
+      fill
+      gap={4}
+      align="center"
+      justify="center"
+      style={[styles.frame, { backgroundColor: colors.card }]}
+    >
+      {uri === null ? (
+        <>
+          <Icon name="image-outline" size={32} color="secondary" />
+          <Caption isCentered>{t('vision.missing')}</Caption>
+        </>
+      ) : (
+        <Image
+          aria-hidden
+          source={{ uri }}
+          resizeMode={resizeMode}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: RADIUS.card, overflow: 'hidden', pointerEvents: 'none' },
+});

@@ -1,0 +1,59 @@
+import { Button } from '@Components/Button';
+import { EmptyState } from '@Components/EmptyState';
+import { Screen } from '@Components/Screen';
+import { Caption } from '@Components/Text';
+import { CATEGORIES } from '@Constants/categories';
+import { useOpenSheet } from '@Contexts/contexts';
+import { useBusyAction } from '@Hooks/useBusyAction';
+import { useQuery } from '@Hooks/useQuery';
+import type { AppContext } from '@UseCases/context';
+import { addVisionCard, listVisionCards } from '@UseCases/Vision/visionCards';
+import { useTranslation } from 'react-i18next';
+
+import { CardGrid } from './Components/CardGrid';
+import { VisionCardSheet } from './VisionCardSheet';
+
+export function VisionBoardScreen() {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const { isBusy, runBusyAction } = useBusyAction();
+  const cards = useQuery(listVisionCards);
+
+  async function pickPhoto(context: AppContext) {
+    const card = await addVisionCard(context);
+    if (card) openSheet(<VisionCardSheet card={card} />);
+  }
+
+  return (
+    <Screen
+      hasOwnScroll={cards.length > 0}
+      title={t('vision.title')}
+      footer={
+        <>
+          {cards.length > 1 && (
+            <Caption preset="small" isCentered>
+              {t('vision.reorderHint')}
+            </Caption>
+          )}
+          <Button
+            variant="pink"
+            icon="add"
+            label={t('vision.add')}
+            isBusy={isBusy}
+            onPress={() => runBusyAction(pickPhoto)}
+          />
+        </>
+      }
+    >
+      {cards.length === 0 ? (
+        <EmptyState
+          category={CATEGORIES.vision}
+          title={t('vision.emptyTitle')}
+          message={t('vision.emptyMessage')}
+        />
+      ) : (
+        <CardGrid cards={cards} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,129 @@
+import { Button, IconButton } from '@Components/Button';
+import { ListCard } from '@Components/Card';
+import { EmptyState } from '@Components/EmptyState';
+import { ListRow } from '@Components/ListRow';
+import { Screen } from '@Components/Screen';
+import { Row } from '@Components/Stack';
+import { Text } from '@Components/Text';
+import { CATEGORIES } from '@Constants/categories';
+import { useFormatter, useTheme } from '@Contexts/contexts';
+import { useBusyAction } from '@Hooks/useBusyAction';
+import { useQuery, useToday } from '@Hooks/useQuery';
+import { formatSigned } from '@Locales/formatSigned';
+import { joinDetails } from '@Locales/joinDetails';
+import { describeExperimentProgress } from '@Screens/Experiments/describeProgress';
+import { shareWeekImage } from '@UseCases/Data/shareFiles';
+import { findRunningExperiment } from '@UseCases/Experiments/readExperiments';
+import { readWeeklyReview, type WeeklyReview } from '@UseCases/Insights/readWeeklyReview';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { WEEK_FIGURES, WeekCard } from './Components/WeekCard';
+
+function Highlights({ review: { week, previousWeek, bestDaySleepMin } }: { review: WeeklyReview }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const experimentView = useQuery(findRunningExperiment);
+  const isCurrentWeek = useToday() <= week.range.lastDate;
+  const { bestDay } = week;
+  const changes = joinDetails(
+    WEEK_FIGURES.map((figure) => {
+      const [current, previous] = [week[figure], previousWeek[figure]];
+      return (
+        current !== null &&
+        previous !== null &&
+        `${t(`review.figures.${figure}`)}\u00A0${formatSigned(current - previous)}`
+      );
+    }),
+  );
+  return (
+    <ListCard>
+      {bestDay && (
+        <ListRow
+          category={CATEGORIES.review}
+          title={t('review.bestDay', { day: formatter.formatDate(bestDay.date, 'weekday') })}
+          subtitle={joinDetails([
+            `${t('metrics.integrity')} ${bestDay.integrity}`,
+            bestDaySleepMin !== null &&
+              `${t('metrics.sleepMin')} ${formatter.formatDuration(bestDaySleepMin)}`,
+          ])}
+        />
+      )}
+      <ListRow
+        category={{ icon: 'swap-vertical', tone: 'sky' }}
+        title={t('review.change')}
+        subtitle={changes || t('review.noComparison')}
+      />
+      {isCurrentWeek && experimentView && (
+        <ListRow
+          category={CATEGORIES.experiments}
+          title={experimentView.experiment.change}
+          subtitle={joinDetails([
+            t('experiments.one'),
+            describeExperimentProgress(t, formatter, experimentView),
+          ])}
+        />
+      )}
+    </ListCard>
+  );
+}
+
+export function WeeklyReviewScreen() {
+  const { t } = useTranslation();
+  const { isBusy, runBusyAction } = useBusyAction();
+  const [weeksAgo, setWeeksAgo] = useState(0);
+  const review = useQuery(readWeeklyReview, weeksAgo);
+  const cardRef = useRef<View>(null);
+  const { colors } = useTheme();
+  const { hasData } = review.week;
+  return (
+    <Screen
+      title={t('review.title')}
+      footer={
+        hasData && (
+          <Button
+            icon="share-outline"
+            label={t('review.share')}
+            isBusy={isBusy}
+            onPress={() => runBusyAction((context) => shareWeekImage(context, cardRef))}
+          />
+        )
+      }
+    >
+      <Row justify="space-between">
+        <IconButton
+          isFilled
+          icon="chevron-back"
+          label={t('review.previousWeek')}
+          disabled={!review.hasEarlierWeek}
+          onPress={() => setWeeksAgo(weeksAgo + 1)}
+        />
+        <Text preset="label" aria-live="polite">
+          {weeksAgo === 0 ? t('review.thisWeek') : t('review.weeksAgo', { count: weeksAgo })}
+        </Text>
+        <IconButton
+          isFilled
+          icon="chevron-forward"
+          label={t('review.nextWeek')}
+          disabled={weeksAgo === 0}
+          onPress={() => setWeeksAgo(weeksAgo - 1)}
+        />
+      </Row>
+      {hasData ? (
+        <>
+          <View ref={cardRef} collapsable={false} style={{ backgroundColor: colors.background }}>
+            <WeekCard review={review} />
+          </View>
+          <Highlights review={review} />
+        </>
+      ) : (
+        <EmptyState
+          category={CATEGORIES.review}
+          title={t('review.emptyTitle')}
+          message={t('review.emptyMessage')}
+        />
+      )}
+    </Screen>
+  );
+}
