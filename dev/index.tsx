@@ -1,0 +1,58 @@
+import '@expo/metro-runtime';
+
+import { CommonActions } from '@react-navigation/native';
+import { navigationRef } from '@Routes/Routes';
+import { registerRootComponent } from 'expo';
+import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '../App';
+import { createPreviewServices } from './createPreviewServices';
+import { parsePreviewOptions } from './previewOptions';
+
+const PHONE_SIZE = { width: 390, height: 844 };
+const MAX_PHONE_WIDTH = 600;
+const PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
+
+function openScreen(name: string): void {
+  const isTab = ['Home', 'Plan', 'Focus', 'More'].includes(name);
+  navigationRef.dispatch(
+    isTab ? CommonActions.navigate('Tabs', { screen: name }) : CommonActions.navigate(name),
+  );
+}
+
+/** A desktop window shows the same page again, in a frame of phone size. */
+function PhoneFrame() {
+  return (
+    <iframe
+      title="Daycrest"
+      src={location.href}
+      style={{
+        ...PHONE_SIZE,
+        maxHeight: '94vh',
+        margin: 'auto',
+        border: '8px solid black',
+        borderRadius: 28,
+      }}
+    />
+  );
+}
+
+async function startPreview(): Promise<void> {
+  const options = parsePreviewOptions(location.search);
+  const services = await createPreviewServices(options);
+  const screenName = options.screen;
+  if (screenName) navigationRef.addListener('ready', () => openScreen(screenName));
+  document.documentElement.lang = options.language;
+  performance.mark('app-start');
+  registerRootComponent(() => (
+    <SafeAreaProvider>
+      <SafeAreaInsetsContext value={options.insets ? PHONE_INSETS : NO_INSETS}>
+        <App services={services} />
+      </SafeAreaInsetsContext>
+    </SafeAreaProvider>
+  ));
+}
+
+if (window.innerWidth > MAX_PHONE_WIDTH) registerRootComponent(PhoneFrame);
+else void startPreview();

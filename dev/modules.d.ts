@@ -1,0 +1,7 @@
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
+declare module 'sql.js/dist/sql-wasm-browser.js' {
+  export { default } from 'sql.js';
+}

@@ -1,0 +1,15 @@
+import { FOCUS_SCENES, HOME_SCENES, ONBOARDING_SCENES, PLAN_SCENES } from './dayScenes';
+import { HEALTH_SCENES, PULSE_SCENES, SETTINGS_SCENES } from './deviceScenes';
+import { MORE_SCENES, PREMIUM_SCENES } from './moreScenes';
+
+export const ALL_SCENES = [
+  ...ONBOARDING_SCENES,
+  ...HOME_SCENES,
+  ...PLAN_SCENES,
+  ...FOCUS_SCENES,
+  ...HEALTH_SCENES,
+  ...PULSE_SCENES,
+  ...SETTINGS_SCENES,
+  ...PREMIUM_SCENES,
+  ...MORE_SCENES,
+];
