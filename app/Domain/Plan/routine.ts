@@ -23,6 +23,18 @@ export const routineSchema = blockContentSchema.extend({
 });
 export type Routine = z.infer<typeof routineSchema>;
 
+/**
+ * An edit from some date on ends a routine and starts a successor, whose id is the first routine's
+ * id, a dot and a new id. Routines with the same first part are one series.
+ */
+export function getSeriesId(routineId: string): string {
+  return routineId.split('.')[0];
+}
+
+export function createSuccessorId(routineId: string, newId: string): string {
+  return `${getSeriesId(routineId)}.${newId}`;
+}
+
 export function occursOn(routine: Routine, date: LocalDate): boolean {
   return (
     routine.startDate <= date &&

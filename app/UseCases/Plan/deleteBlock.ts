@@ -6,7 +6,7 @@ import type { AppContext } from '@UseCases/context';
 import { commitPlanEdit } from './planEdit';
 import { readDayPlan } from './readSchedule';
 import { replaceBlocks } from './writeBlocks';
-import { endRoutine, excludeOccurrence, type RoutineScope } from './writeRoutines';
+import { endSeries, excludeOccurrence, type RoutineScope } from './writeRoutines';
 
 /** Keeps a routine or a later rebuild from bringing `block` back to its date. */
 export function recordRemoval(context: AppContext, block: Block): void {
@@ -28,7 +28,7 @@ export function deleteBlock(
   return commitPlanEdit(context, [block.date], () => {
     replaceBlocks(context, [block], []);
     if (block.routineId !== null && scope === 'future')
-      endRoutine(context, block.routineId, block.date);
+      endSeries(context, block.routineId, block.date);
     else recordRemoval(context, block);
   });
 }

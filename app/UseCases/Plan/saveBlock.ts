@@ -6,6 +6,7 @@ import {
   toBlockTimes,
 } from '@Domain/Plan/blockInput';
 import type { PlanEdit } from '@Domain/Plan/dayPlan';
+import { createSuccessorId } from '@Domain/Plan/routine';
 import type { AppContext } from '@UseCases/context';
 import { getDayFrame } from '@UseCases/Day/currentDay';
 import { isEqual, pick } from 'es-toolkit';
@@ -15,7 +16,7 @@ import { recordRemoval } from './deleteBlock';
 import { commitPlanEdit } from './planEdit';
 import { readSchedule } from './readSchedule';
 import { replaceBlocks, requireRoom, trimTaskBlocks } from './writeBlocks';
-import { endRoutine, type RoutineScope, startRoutine } from './writeRoutines';
+import { endSeries, type RoutineScope, startRoutine } from './writeRoutines';
 
 const TIME_FIELDS = ['date', 'startTime', 'endTime'] as const;
 
@@ -87,8 +88,9 @@ export function saveBlock(
   const repeats = input.weekdays.length > 0;
   return commitPlanEdit(context, [input.date, original?.date ?? input.date], () => {
     if (original?.routineId && scope === 'future') {
-      const excludedDates = endRoutine(context, original.routineId, original.date);
-      if (repeats) startRoutine(context, input, excludedDates);
+      const excludedDates = endSeries(context, original.routineId, original.date);
+      const successorId = createSuccessorId(original.routineId, context.generateId());
+      if (repeats) startRoutine(context, input, excludedDates, successorId);
       else if (!excludedDates.includes(input.date)) writeNewBlock(context, input);
     } else if (original === null) {
       if (repeats) startRoutine(context, input, []);

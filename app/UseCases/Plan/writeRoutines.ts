@@ -2,7 +2,7 @@ import { blockRepository } from '@Database/Repositories/blockRepository';
 import { routineRepository } from '@Database/Repositories/routineRepository';
 import { isOpen } from '@Domain/Plan/block';
 import type { BlockInput } from '@Domain/Plan/blockInput';
-import { createOccurrence, occursOn, type Routine } from '@Domain/Plan/routine';
+import { createOccurrence, getSeriesId, occursOn, type Routine } from '@Domain/Plan/routine';
 import { countMinutesBetween } from '@Domain/Time/clockTime';
 import { type DateRange, listDates, type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import type { AppContext } from '@UseCases/context';
@@ -28,10 +28,11 @@ export function startRoutine(
   context: AppContext,
   input: BlockInput,
   excludedDates: LocalDate[],
+  id = context.generateId(),
 ): void {
   const routine: Routine = {
     ...pick(input, ['title', 'type', 'demand', 'startTime', 'weekdays']),
-    id: context.generateId(),
+    id,
     durationMin: countMinutesBetween(input.startTime, input.endTime),
     startDate: input.date,
     endDate: null,
@@ -50,32 +51,38 @@ export function startRoutine(
   recalculateScores(context, range);
 }
 
-/**
- * Removes the occurrences from `firstDate` on, except those already ticked or skipped. Returns the
- * dates that a successor routine has to leave out.
- */
-export function endRoutine(
-  context: AppContext,
-  routineId: string,
-  firstDate: LocalDate,
-): LocalDate[] {
+function endRoutine(context: AppContext, routine: Routine, firstDate: LocalDate): LocalDate[] {
   const { database } = context;
-  const routine = routineRepository.findById(database, routineId);
-  if (routine === null) return [];
   const range = getAffectedRange(context, firstDate);
   const storedOccurrences = blockRepository
     .listInRange(database, range)
-    .filter((block) => block.routineId === routineId);
+    .filter((block) => block.routineId === routine.id);
   const [openOccurrences, keptOccurrences] = partition(storedOccurrences, isOpen);
   replaceBlocks(context, openOccurrences, []);
   keptOccurrences.forEach((block) => blockRepository.save(database, { ...block, routineId: null }));
-  if (firstDate <= routine.startDate) routineRepository.deleteById(database, routineId);
+  if (firstDate <= routine.startDate) routineRepository.deleteById(database, routine.id);
   else routineRepository.save(database, { ...routine, endDate: shiftDate(firstDate, -1) });
   recalculateScores(context, range);
   return [
     ...routine.excludedDates.filter((date) => date >= firstDate),
     ...keptOccurrences.map(({ date }) => date),
   ];
+}
+
+/**
+ * Removes the occurrences of the routine's series from `firstDate` on, except those already ticked
+ * or skipped. Returns the dates that a successor routine has to leave out.
+ */
+export function endSeries(
+  context: AppContext,
+  routineId: string,
+  firstDate: LocalDate,
+): LocalDate[] {
+  return routineRepository
+    .listAll(context.database)
+    .filter(({ id }) => getSeriesId(id) === getSeriesId(routineId))
+    .filter(({ endDate }) => endDate === null || endDate >= firstDate)
+    .flatMap((routine) => endRoutine(context, routine, firstDate));
 }
 
 export function excludeOccurrence(context: AppContext, routineId: string, date: LocalDate): void {
