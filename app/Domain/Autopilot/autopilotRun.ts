@@ -20,7 +20,7 @@ export const autopilotRunSchema = z.object({
   edit: planEditSchema.nullable(),
 });
 export type AutopilotRun = z.infer<typeof autopilotRunSchema>;
-export type ChangeCounts = Pick<AutopilotRun, 'addedCount' | 'movedCount' | 'removedCount'>;
+type ChangeCounts = Pick<AutopilotRun, 'addedCount' | 'movedCount' | 'removedCount'>;
 
 export function countChanges(before: Block[], after: Block[]): ChangeCounts {
   const isMoved = (block: Block) =>

@@ -7,6 +7,8 @@ import { HOUR_MIN } from '@Domain/Time/units';
 import { AUTOPILOT_TRIGGERS, type AutopilotTrigger } from './autopilotRun';
 
 const LOW_INTEGRITY_SCORE = 50;
+/** Health data that arrives longer than this before the wake time describes an unfinished night. */
+const MAX_HEALTH_LEAD_MIN = 2 * HOUR_MIN;
 
 /** Integrity is checked at 14:00, or four hours after waking for a person who wakes after 10:00. */
 export function getIntegrityCheckMin(frame: DayFrame): number {
@@ -25,8 +27,10 @@ export function listActiveTriggers(
 ): AutopilotTrigger[] {
   const { health, checkIn } = day.recovery;
   const isAfternoon = isIntegrityCheckDue(day.frame, nowMs);
+  const isMorning =
+    !isAfternoon && toDayMinute(day.frame, nowMs) >= day.frame.wakeMin - MAX_HEALTH_LEAD_MIN;
   const conditions: Record<AutopilotTrigger, boolean> = {
-    health: !isAfternoon && health !== null && (health.sleepMin !== null || health.hrvMs !== null),
+    health: isMorning && health !== null && (health.sleepMin !== null || health.hrvMs !== null),
     checkIn: checkIn !== null,
     lowIntegrity:
       isAfternoon && !wasIntegrityChecked && calculateIntegrity(day).score < LOW_INTEGRITY_SCORE,
