@@ -38,7 +38,7 @@ export function sendBlocksToTomorrow(context: AppContext, blocks: Block[]): void
   commitChanges(context, () => {
     skipBlocks(context, blocks);
     blocks.forEach((block) =>
-      writeBlockCopy(context, { ...block, locked: false }, shiftDate(block.date, 1), block.taskId),
+      writeBlockCopy(context, { ...block, locked: false }, shiftDate(block.date, 1)),
     );
   });
 }
