@@ -4,13 +4,13 @@ import { sumBy } from 'es-toolkit';
 // The prior is the Three-Process Model of alertness, with the constants of Ingre et al. 2014
 // (PLoS ONE 9:e108679). Hours are decimal local hours that continue past midnight: 01:00 is 25.
 
-export interface EnergyProfile {
+interface EnergyProfile {
   usualWakeHour: number;
   usualSleepHour: number;
   peakOffsetHours: number;
 }
 
-export interface Night {
+interface Night {
   wakeHour: number | null;
   sleepMin: number | null;
 }

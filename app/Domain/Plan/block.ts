@@ -76,7 +76,7 @@ export const blockSchema = blockContentSchema
     source: z.enum(['user', 'generated']),
     done: z.boolean(),
     skipped: z.boolean(),
-    /** The block was missed, and its task was planned again on the same date. */
+    /** The block was missed, and its work was planned again on the same date. */
     replanned: z.boolean(),
     taskId: idSchema.nullable(),
     habitId: idSchema.nullable(),
@@ -123,7 +123,8 @@ export function createBlockTimes(startMs: number, durationMin: number): BlockTim
  */
 export function toMinuteInterval(day: ZonedDate, intervalMs: Interval): Interval {
   const start = toDayMinute(day, intervalMs.start);
-  const end = toDayMinute(day, intervalMs.end);
+  // The end is exclusive, so it takes the UTC offset of the last minute before it.
+  const end = toDayMinute(day, intervalMs.end - MINUTE_MS) + 1;
   return {
     start,
     end: end > start ? end : start + (intervalMs.end - intervalMs.start) / MINUTE_MS,
@@ -146,9 +147,14 @@ export function hasEnded(block: Block, nowMs: number): boolean {
   return Date.parse(block.end) <= nowMs;
 }
 
-/** A task's block that ended unticked and whose task has not been planned again. */
+/** Identifies the work that a rebuild plans again when `block` is missed. Null for other blocks. */
+export function getWorkKey({ taskId, titleKey }: Block): string | null {
+  return taskId ?? (titleKey === 'deepWork' ? titleKey : null);
+}
+
+/** Work that ended unticked and has not been planned again. */
 export function isMissed(block: Block, nowMs: number): boolean {
-  return block.taskId !== null && isOpen(block) && !block.replanned && hasEnded(block, nowMs);
+  return getWorkKey(block) !== null && isOpen(block) && !block.replanned && hasEnded(block, nowMs);
 }
 
 export function isWorkType(type: BlockType): boolean {

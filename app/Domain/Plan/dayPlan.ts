@@ -15,6 +15,8 @@ const rebuildSummarySchema = z.object({
   /** Required items pushed the day beyond its high-demand budget or its work limit. */
   isOverBudget: z.boolean(),
   unplacedTasks: z.array(unplacedTaskSchema),
+  /** The missed blocks that the rebuild found no room for. */
+  missedBlockIds: z.array(idSchema),
 });
 export type RebuildSummary = z.infer<typeof rebuildSummarySchema>;
 

@@ -10,7 +10,7 @@ export type Obstacle =
   | { kind: 'calendarEvent'; event: CalendarEvent }
   | { kind: 'endOfDay' };
 
-export type BlockPlacement = { obstacle: Obstacle } | { obstacle: null; shiftedBlocks: Block[] };
+type BlockPlacement = { obstacle: Obstacle } | { obstacle: null; shiftedBlocks: Block[] };
 
 /** Everything that occupies time in and around one day. */
 export interface DaySchedule {

@@ -4,7 +4,7 @@ import { sortBy } from 'es-toolkit';
 import { PRIORITIES, type Task } from './task';
 
 export const TASK_GROUPS = ['overdue', 'today', 'upcoming', 'completed'] as const;
-export type TaskGroup = (typeof TASK_GROUPS)[number];
+type TaskGroup = (typeof TASK_GROUPS)[number];
 
 /** Orders by priority, then due date, then age. */
 export function sortTasks(tasks: Task[]): Task[] {

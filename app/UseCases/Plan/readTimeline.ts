@@ -10,6 +10,7 @@ import { findCollidingEvent } from '@Domain/Plan/placeBlock';
 import { isFixed } from '@Domain/Plan/Rebuild/planningDay';
 import { hasOverlap } from '@Domain/Time/interval';
 import { getSingleDateRange, type LocalDate } from '@Domain/Time/localDate';
+import { getBlockTitle } from '@Locales/blockText';
 import type { AppContext } from '@UseCases/context';
 import { getToday } from '@UseCases/Day/currentDay';
 import { keyBy, sumBy } from 'es-toolkit';
@@ -23,6 +24,7 @@ export function readTimeline(context: AppContext, date: LocalDate) {
   const schedule = readSchedule(context, date);
   const { frame, blocks, adjacentBlocks, events } = schedule;
   const views = describeBlocks(context, frame, blocks);
+  const { summary } = readDayPlan(context, date);
   const countedBlocks = blocks.filter(({ replanned }) => !replanned);
   const busyTimes = [
     ...events.map(({ id, title, startMs, endMs }) => ({
@@ -32,7 +34,7 @@ export function readTimeline(context: AppContext, date: LocalDate) {
     })),
     ...adjacentBlocks.map((block) => ({
       id: block.id,
-      title: block.title,
+      title: getBlockTitle(context.i18n.t, block),
       ...getMinuteInterval(frame, block),
     })),
   ];
@@ -44,17 +46,20 @@ export function readTimeline(context: AppContext, date: LocalDate) {
       hasOverlap(busy, { start: frame.startMin, end: frame.endMin }),
     ),
     isPast: date < getToday(context),
-    summary: readDayPlan(context, date).summary,
+    summary,
     deepWorkMin: sumBy(
       countedBlocks.filter(({ demand, skipped }) => demand === 'high' && !skipped),
       getDurationMin,
     ),
     blockCount: countedBlocks.length,
     doneCount: countedBlocks.filter(({ done }) => done).length,
-    missedCount: views.filter(({ isMissed }) => isMissed).length,
+    /** The blocks that were missed since the last rebuild. */
+    missedCount: views.filter(
+      ({ block, isMissed }) => isMissed && !summary?.missedBlockIds.includes(block.id),
+    ).length,
     /** The blocks under a calendar event that a rebuild can move. */
     collisionCount: blocks.filter(
-      (block) => isOpen(block) && !isFixed(block, nowMs) && findCollidingEvent(block, events),
+      (block) => !isFixed(block, nowMs) && findCollidingEvent(block, events),
     ).length,
   };
 }

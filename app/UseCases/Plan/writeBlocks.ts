@@ -1,12 +1,12 @@
 import { blockRepository } from '@Database/Repositories/blockRepository';
 import { taskRepository } from '@Database/Repositories/taskRepository';
-import type { Block } from '@Domain/Plan/block';
+import { type Block, getDurationMin } from '@Domain/Plan/block';
 import { type DaySchedule, type Obstacle, placeBlock } from '@Domain/Plan/placeBlock';
 import { countRemainingMin, trimSurplusBlocks } from '@Domain/Tasks/taskMinutes';
 import type { AppContext } from '@UseCases/context';
 import { getNowTimestamp } from '@UseCases/Day/currentDay';
 import { recalculateScoresOf } from '@UseCases/Scores/recalculateScores';
-import { differenceWith, isEqual, uniq } from 'es-toolkit';
+import { differenceWith, isEqual, sumBy, uniq } from 'es-toolkit';
 
 // The functions of this module are steps of a use case and run inside its transaction.
 
@@ -20,10 +20,20 @@ export function listTaskIds(blocks: Block[]): string[] {
   return uniq(blocks.flatMap(({ taskId }) => taskId ?? []));
 }
 
-/** A task is complete when its ticked blocks cover its minutes. */
-export function syncTaskCompletion(context: AppContext, taskId: string): void {
+function sumDoneMin(blocks: Block[], taskId: string): number {
+  return sumBy(
+    blocks.filter((block) => block.done && block.taskId === taskId),
+    getDurationMin,
+  );
+}
+
+/**
+ * A task is complete when its ticked blocks cover its minutes. One that the user completed with
+ * fewer minutes stays complete unless `canReopen` is set.
+ */
+export function syncTaskCompletion(context: AppContext, taskId: string, canReopen = false): void {
   const task = taskRepository.findById(context.database, taskId);
-  if (task === null) return;
+  if (task === null || (task.completedAt !== null && !canReopen)) return;
   const isComplete =
     countRemainingMin(task, blockRepository.listByTask(context.database, taskId)) === 0;
   const completedAt = isComplete ? (task.completedAt ?? getNowTimestamp(context)) : null;
@@ -40,9 +50,10 @@ export function replaceBlocks(context: AppContext, before: Block[], after: Block
   added.forEach((block) => blockRepository.save(context.database, block));
 
   const changed = [...removed, ...added];
-  listTaskIds(changed.filter(({ done }) => done)).forEach((taskId) =>
-    syncTaskCompletion(context, taskId),
-  );
+  for (const taskId of listTaskIds(changed.filter(({ done }) => done))) {
+    const canReopen = sumDoneMin(added, taskId) < sumDoneMin(removed, taskId);
+    syncTaskCompletion(context, taskId, canReopen);
+  }
   recalculateScoresOf(context, changed);
 }
 

@@ -9,7 +9,7 @@ import { readSchedule } from '@UseCases/Plan/readSchedule';
 import { replaceBlocks } from '@UseCases/Plan/writeBlocks';
 import { recalculateScoresOf } from '@UseCases/Scores/recalculateScores';
 
-export interface DeletedTask {
+interface DeletedTask {
   task: Task;
   blocks: Block[];
 }

@@ -1,11 +1,13 @@
 import { blockRepository } from '@Database/Repositories/blockRepository';
 import { taskRepository } from '@Database/Repositories/taskRepository';
 import { type Block, hasEnded, isOpen } from '@Domain/Plan/block';
+import { canPlanOnDate } from '@Domain/Plan/Rebuild/eligibleTasks';
 import { getTaskContent } from '@Domain/Plan/Rebuild/taskCandidates';
 import { type Task, type TaskInput, taskInputSchema } from '@Domain/Tasks/task';
 import type { LocalDate } from '@Domain/Time/localDate';
 import { type AppContext, commitChanges } from '@UseCases/context';
 import { getNowTimestamp } from '@UseCases/Day/currentDay';
+import { readFirstPlannableDate } from '@UseCases/Plan/rebuildDay';
 import { replaceBlocks, syncTaskCompletion, trimTaskBlocks } from '@UseCases/Plan/writeBlocks';
 
 export function createTask(context: AppContext, input: TaskInput): Task {
@@ -28,12 +30,13 @@ export function addTasks(context: AppContext, inputs: TaskInput[]): Task[] {
 /** Stores `task` and brings the blocks that are still ahead in line with it. */
 function writeTask(context: AppContext, task: Task): void {
   const nowMs = context.clock.getNowMs();
+  const firstPlannableDate = readFirstPlannableDate(context);
   const updateBlock = (block: Block): Block[] => {
     if (!isOpen(block) || hasEnded(block, nowMs)) return [block];
     if (block.source === 'user') return [{ ...block, title: task.title }];
-    return task.earliestDate !== null && block.date < task.earliestDate
-      ? []
-      : [{ ...block, ...getTaskContent(task) }];
+    return canPlanOnDate(task, block.date, firstPlannableDate)
+      ? [{ ...block, ...getTaskContent(task) }]
+      : [];
   };
   taskRepository.save(context.database, task);
   const blocks = blockRepository.listByTask(context.database, task.id);
@@ -44,7 +47,7 @@ function writeTask(context: AppContext, task: Task): void {
 export function updateTask(context: AppContext, task: Task, input: TaskInput): void {
   commitChanges(context, () => {
     writeTask(context, { ...task, ...taskInputSchema.parse(input) });
-    if (task.completedAt === null) syncTaskCompletion(context, task.id);
+    syncTaskCompletion(context, task.id);
   });
 }
 

@@ -1,4 +1,4 @@
-import { type Block, hasEnded, isOpen } from '@Domain/Plan/block';
+import { type Block, getWorkKey, hasEnded, isMissed, isOpen } from '@Domain/Plan/block';
 import type { RebuildSummary, UnplacedTask } from '@Domain/Plan/dayPlan';
 import { groupBy, sortBy, uniqBy } from 'es-toolkit';
 
@@ -9,11 +9,12 @@ import { listGenericWorkCandidates } from './genericWorkCandidates';
 import { placeCandidates } from './placeCandidates';
 import { createPlanningDay, type PlanningDay } from './planningDay';
 import type { RebuildInput } from './rebuildInput';
+import { reserveRequiredTimes } from './reserveRequiredTimes';
 import { listSelfCareCandidates } from './selfCareCandidates';
 import { selectTasks } from './taskCandidates';
 import { createUserBlockCandidate } from './userBlockCandidates';
 
-export interface BuiltPlan {
+interface BuiltPlan {
   /** Every block of the date after the rebuild, in time order. */
   blocks: Block[];
   summary: RebuildSummary;
@@ -37,12 +38,13 @@ function createPlacedBlocks(day: PlanningDay, starts: Map<Candidate, number>): B
 }
 
 function markIfReplanned(day: PlanningDay, block: Block, placedBlocks: Block[]): Block {
-  if (block.taskId === null || !isOpen(block) || !hasEnded(block, day.nowMs)) return block;
+  const workKey = getWorkKey(block);
+  if (workKey === null || !isOpen(block) || !hasEnded(block, day.nowMs)) return block;
   const successors = block.replanned ? [...placedBlocks, ...day.fixedBlocks] : placedBlocks;
   return {
     ...block,
     replanned: successors.some(
-      ({ taskId, start }) => taskId === block.taskId && start > block.start,
+      (other) => getWorkKey(other) === workKey && other.start > block.start,
     ),
   };
 }
@@ -51,10 +53,13 @@ function markIfReplanned(day: PlanningDay, block: Block, placedBlocks: Block[]):
 export function buildDayPlan(input: RebuildInput): BuiltPlan {
   const day = createPlanningDay(input);
   const eligibleTasks = listEligibleTasks(day);
-  const selection = selectTasks(day, eligibleTasks);
-  const starts = placeCandidates(day, [
+  const essentials = [
     ...day.movableBlocks.map((block) => createUserBlockCandidate(day, block)),
     ...listSelfCareCandidates(day),
+  ];
+  const selection = selectTasks(day, eligibleTasks, reserveRequiredTimes(day, essentials));
+  const starts = placeCandidates(day, [
+    ...essentials,
     ...selection.candidates,
     ...(hasWorkTasks(day, eligibleTasks) ? [] : listGenericWorkCandidates(day, selection)),
   ]);
@@ -75,6 +80,7 @@ export function buildDayPlan(input: RebuildInput): BuiltPlan {
       cause: day.readiness.cause,
       isOverBudget: Object.values(selection.capacity).some((remainingMin) => remainingMin < 0),
       unplacedTasks: uniqBy([...omittedTasks, ...selection.unplacedTasks], ({ taskId }) => taskId),
+      missedBlockIds: fixedBlocks.filter((block) => isMissed(block, day.nowMs)).map(({ id }) => id),
     },
   };
 }

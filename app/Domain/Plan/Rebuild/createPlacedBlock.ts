@@ -1,4 +1,4 @@
-import { type EnergyCurve, getBandDuring, isMostlyInPeak } from '@Domain/Energy/energyCurve';
+import { getBandDuring, isMostlyInPeak } from '@Domain/Energy/energyCurve';
 import {
   type Block,
   BLOCK_DEFAULTS,
@@ -6,15 +6,22 @@ import {
   isWorkType,
   type PlacementReason,
 } from '@Domain/Plan/block';
-import type { Demand } from '@Domain/Plan/demand';
-import { hasOverlap, type Interval } from '@Domain/Time/interval';
+import { hasOverlap, intersectIntervals, type Interval } from '@Domain/Time/interval';
 import { toInstantMs } from '@Domain/Time/timeZone';
 
 import type { Candidate } from './candidate';
 import type { PlanningDay } from './planningDay';
 
-function explainByEnergy(curve: EnergyCurve, interval: Interval, demand: Demand): PlacementReason {
-  if (demand === 'low') return hasOverlap(curve.peak, interval) ? 'freeGap' : 'outsidePeak';
+function explainPlacement(
+  { curve, horizon }: PlanningDay,
+  { content: { demand }, reason, window }: Candidate,
+  interval: Interval,
+): PlacementReason {
+  if (reason && window.start <= interval.start && interval.end <= window.end) return reason;
+  if (demand === 'low') {
+    const couldUsePeak = hasOverlap(curve.peak, intersectIntervals(window, horizon));
+    return couldUsePeak && !hasOverlap(curve.peak, interval) ? 'outsidePeak' : 'freeGap';
+  }
   if (isMostlyInPeak(curve, interval)) return 'peak';
   const band = getBandDuring(curve, interval);
   if (band === 'high') return 'highEnergy';
@@ -35,9 +42,10 @@ export function createPlacedBlock(
 ): Block {
   const { content, durationMin, userBlock } = candidate;
   const times = createBlockTimes(toInstantMs(day.frame, startMin), durationMin);
-  const placementReason =
-    candidate.reason ??
-    explainByEnergy(day.curve, { start: startMin, end: startMin + durationMin }, content.demand);
+  const placementReason = explainPlacement(day, candidate, {
+    start: startMin,
+    end: startMin + durationMin,
+  });
   if (userBlock === undefined) {
     return {
       ...BLOCK_DEFAULTS,

@@ -29,12 +29,14 @@ function reservesMinutes(day: PlanningDay, block: Block): boolean {
   return block.date <= day.frame.date || block.locked || block.source === 'user';
 }
 
-function canPlanOnDate(
-  { frame, firstPlannableDate }: PlanningDay,
+/** A task is planned neither before its earliest date nor after a due date that it can still meet. */
+export function canPlanOnDate(
   { dueDate, earliestDate }: Task,
+  date: LocalDate,
+  firstPlannableDate: LocalDate,
 ): boolean {
-  if (earliestDate !== null && frame.date < earliestDate) return false;
-  if (dueDate === null || frame.date <= dueDate) return true;
+  if (earliestDate !== null && date < earliestDate) return false;
+  if (dueDate === null || date <= dueDate) return true;
   return dueDate < firstPlannableDate || (earliestDate !== null && dueDate < earliestDate);
 }
 
@@ -61,7 +63,9 @@ export function listEligibleTasks(day: PlanningDay): EligibleTask[] {
     workHours: laterDates.filter((date) => isWorkDay(day.settings, date)),
   };
 
-  const eligibleTasks = sortTasks(day.openTasks.filter((task) => canPlanOnDate(day, task)))
+  const eligibleTasks = sortTasks(
+    day.openTasks.filter((task) => canPlanOnDate(task, day.frame.date, day.firstPlannableDate)),
+  )
     .map((task) => {
       const unplannedMin = countUncoveredMin(task, blocksByTask[task.id] ?? []);
       return {

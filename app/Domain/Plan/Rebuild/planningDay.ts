@@ -3,6 +3,7 @@ import {
   getDurationMin,
   getMinuteInterval,
   isOpen,
+  isWorkType,
   toMinuteInterval,
 } from '@Domain/Plan/block';
 import type { DaySchedule } from '@Domain/Plan/placeBlock';
@@ -12,6 +13,7 @@ import { countMinutesBetween } from '@Domain/Time/clockTime';
 import { type DayFrame, getWakingInterval, resolveClockTime } from '@Domain/Time/dayFrame';
 import {
   getLength,
+  hasOverlap,
   intersectIntervals,
   type Interval,
   subtractIntervals,
@@ -78,6 +80,23 @@ export function isFixed(block: Block, nowMs: number): boolean {
   );
 }
 
+/**
+ * The solver cannot leave a block outside the horizon or off the slot grid, and would move it for
+ * no reason. Such a block stays unless it collides. Work inside the horizon follows energy anyway.
+ */
+function keepsOwnTime(
+  frame: DayFrame,
+  horizon: Interval,
+  occupied: Interval[],
+  block: Block,
+): boolean {
+  const interval = getMinuteInterval(frame, block);
+  if (block.requestedStart !== null || occupied.some((other) => hasOverlap(other, interval)))
+    return false;
+  if (interval.start < horizon.start || interval.end > horizon.end) return true;
+  return !isWorkType(block.type) && interval.start % SLOT_MIN !== 0;
+}
+
 export function createPlanningDay(input: RebuildInput): PlanningDay {
   const { frame, nowMs } = input;
   const [fixedBlocks, unfixedBlocks] = partition(input.blocks, (block) => isFixed(block, nowMs));
@@ -88,17 +107,22 @@ export function createPlanningDay(input: RebuildInput): PlanningDay {
   };
   // During the repeated hour of a clock change, later wall-clock minutes can resolve to the past.
   while (toInstantMs(frame, horizon.start) < nowMs) horizon.start += SLOT_MIN;
+  const occupied = listOccupiedIntervals({ ...input, blocks: fixedBlocks });
+  const [stationaryBlocks, movableBlocks] = partition(userBlocks, (block) =>
+    keepsOwnTime(frame, horizon, occupied, block),
+  );
   return {
     ...input,
     readiness: assessReadiness(input.recovery),
     horizon,
     workHours: getWorkHours(input.settings, frame),
-    fixedBlocks,
+    fixedBlocks: [...fixedBlocks, ...stationaryBlocks],
     fixedIntervals: [
-      ...listOccupiedIntervals({ ...input, blocks: fixedBlocks }),
+      ...occupied,
+      ...stationaryBlocks.map((block) => getMinuteInterval(frame, block)),
       ...listClockChangeSlots(frame, horizon),
     ],
-    movableBlocks: sortBy(userBlocks, [(block) => block.requestedStart ?? block.start, 'id']),
+    movableBlocks: sortBy(movableBlocks, [(block) => block.requestedStart ?? block.start, 'id']),
     replacedBlocks,
   };
 }

@@ -21,7 +21,7 @@ export interface TaskSelection {
   capacity: TaskCapacity;
   candidates: Candidate[];
   unplacedTasks: UnplacedTask[];
-  /** Provisional times of `candidates`, so that two tasks do not count on the same gap. */
+  /** Provisional times, so that two items do not count on the same gap. */
   reservations: Interval[];
 }
 
@@ -52,18 +52,16 @@ function admitPart(
       ? getPartMin(unplannedMin, clamp(roomMin, MIN_PART_MIN, MAX_PART_MIN))
       : unplannedMin;
 
-  const tightestGap = minBy(
-    gaps.filter((gap) => getLength(gap) >= durationMin),
-    getLength,
-  );
+  const followsClock = task.timeWindow === 'freeTime' && !isHighDemand;
+  const fittingGaps = gaps.filter((gap) => getLength(gap) >= durationMin);
+  const chosenGap = followsClock ? fittingGaps.at(0) : minBy(fittingGaps, getLength);
   if (durationMin > budgetMin) return 'overBudget';
-  if (tightestGap === undefined) return 'noGap';
+  if (chosenGap === undefined) return 'noGap';
   if (durationMin > capacityMin) return 'dayFull';
 
-  const followsClock = task.timeWindow === 'freeTime' && !isHighDemand;
   capacity[task.timeWindow] -= durationMin;
   if (isHighDemand) capacity.highDemand -= durationMin;
-  selection.reservations.push({ start: tightestGap.start, end: tightestGap.start + durationMin });
+  selection.reservations.push({ start: chosenGap.start, end: chosenGap.start + durationMin });
   selection.candidates.push({
     content: getTaskContent(task),
     durationMin,
@@ -71,7 +69,7 @@ function admitPart(
     window,
     isRequired,
     preferredStartMin: followsClock
-      ? Math.max(windows.freeTimeStartMin, tightestGap.start)
+      ? Math.max(windows.freeTimeStartMin, chosenGap.start)
       : undefined,
     reason: followsClock && window === windows.freeTime ? 'freeTime' : undefined,
   });
@@ -104,7 +102,11 @@ function admitTask(
 }
 
 /** Takes `eligibleTasks` in order, passing over those that fit no gap or budget. */
-export function selectTasks(day: PlanningDay, eligibleTasks: EligibleTask[]): TaskSelection {
+export function selectTasks(
+  day: PlanningDay,
+  eligibleTasks: EligibleTask[],
+  reservations: Interval[],
+): TaskSelection {
   const windows = getTaskWindows(day);
   const capacity = calculateTaskCapacity(day, windows);
   const selection: TaskSelection = {
@@ -112,7 +114,7 @@ export function selectTasks(day: PlanningDay, eligibleTasks: EligibleTask[]): Ta
     capacity,
     candidates: [],
     unplacedTasks: [],
-    reservations: [],
+    reservations: [...reservations],
   };
   for (const eligible of eligibleTasks) {
     const reason = admitTask(day, selection, eligible);
