@@ -1,0 +1,79 @@
+import { readTimeline } from '@UseCases/Plan/readTimeline';
+import { rebuildDay } from '@UseCases/Plan/rebuildDay';
+import { setBlockStatus } from '@UseCases/Plan/setBlockStatus';
+
+import { createTestContext, TODAY } from '../../support/createTestContext';
+import {
+  addTask,
+  getBlock,
+  listTimeRanges,
+  readBlocks,
+  readTask,
+  saveRatings,
+} from '../../support/planFixtures';
+
+/** Plans one task into the late morning and lets the clock run on to `time`. */
+async function missTask(time: string) {
+  const context = await createTestContext();
+  const task = addTask(context, 'Report');
+  rebuildDay(context);
+  context.clock.setLocalTime(`${TODAY}T${time}`);
+  return { context, task };
+}
+
+test('a task block that ended unticked counts as missed', async () => {
+  const { context } = await missTask('14:00');
+
+  expect(readTimeline(context, TODAY).missedCount).toBe(1);
+});
+
+test('a rebuild keeps the missed block as a record and plans its task again', async () => {
+  const { context } = await missTask('14:00');
+
+  rebuildDay(context);
+
+  expect(readBlocks(context).filter(({ taskId }) => taskId)).toMatchObject([
+    { replanned: true },
+    { replanned: false, start: '2027-01-12T13:00:00.000Z' },
+  ]);
+});
+
+test('ticking the missed block removes its replacement and completes the task', async () => {
+  const { context, task } = await missTask('14:00');
+  rebuildDay(context);
+
+  setBlockStatus(context, getBlock(context, 'Report'), 'done');
+
+  expect(listTimeRanges(context, 'Report')).toHaveLength(1);
+  expect(readTask(context, task).completedAt).not.toBeNull();
+});
+
+test('a missed block that a rebuild found no room for stops asking for a rebuild', async () => {
+  const { context } = await missTask('19:00');
+
+  rebuildDay(context);
+
+  expect(readTimeline(context, TODAY).missedCount).toBe(0);
+});
+
+test('missed generic deep work is planned again', async () => {
+  const context = await createTestContext();
+  saveRatings(context, 1);
+  rebuildDay(context);
+  context.clock.setLocalTime(`${TODAY}T14:00`);
+
+  rebuildDay(context);
+
+  expect(listTimeRanges(context, 'Deep work').at(-1)).toBe('14:00-15:00');
+  expect(readTimeline(context, TODAY).deepWorkMin).toBe(60);
+});
+
+test('a running block keeps its time', async () => {
+  const context = await createTestContext();
+  rebuildDay(context);
+  context.clock.setLocalTime(`${TODAY}T12:40`);
+
+  rebuildDay(context);
+
+  expect(listTimeRanges(context, 'Lunch')).toEqual(['12:30-13:15']);
+});
