@@ -10,7 +10,7 @@ const CAFFEINE_HALF_LIFE_MS = 5 * HOUR_MS;
 
 export type IntakeBudget = Pick<Settings, 'waterGoalMl' | 'caffeineCapMg' | 'caffeineCutoff'>;
 
-export interface IntakeTotals {
+interface IntakeTotals {
   waterMl: number;
   caffeineMg: number;
   isOverCap: boolean;

@@ -14,7 +14,7 @@ const POINTS_PER_ENERGY_RATING = 2;
 const POINTS_PER_REST = 5;
 const DRAIN_PER_HOUR: Record<Demand, number> = { high: 6, med: 3, low: 0 };
 
-export interface BodyBattery {
+interface BodyBattery {
   startValue: number;
   currentValue: number;
   /** `sleep` and `hrv` are null when the day has no Health sleep or HRV. */

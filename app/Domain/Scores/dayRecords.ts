@@ -11,7 +11,7 @@ import { pick } from 'es-toolkit';
 import type { Recovery } from './recovery';
 
 /** `focusTargetMin` is 0 on a day off. */
-export type DayGoals = IntakeBudget & { focusTargetMin: number };
+type DayGoals = IntakeBudget & { focusTargetMin: number };
 
 /** Everything that the scores of one date depend on. */
 export interface DayRecords {

@@ -5,7 +5,7 @@ import { sumBy } from 'es-toolkit';
 
 import type { DayRecords } from './dayRecords';
 
-export type IntegrityPartName = 'blocks' | 'focus' | 'habits' | 'water' | 'caffeine';
+type IntegrityPartName = 'blocks' | 'focus' | 'habits' | 'water' | 'caffeine';
 
 const WEIGHTS: Record<IntegrityPartName, number> = {
   blocks: 40,
@@ -26,7 +26,7 @@ export interface IntegrityPart extends PartProgress {
   maxPoints: number;
 }
 
-export interface Integrity {
+interface Integrity {
   score: number;
   /** Only the parts with something due. Their `maxPoints` add up to 100. */
   parts: IntegrityPart[];

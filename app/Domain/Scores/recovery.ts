@@ -21,7 +21,7 @@ export function getSleepMin({
   return health?.sleepMin ?? checkIn?.sleepMin ?? null;
 }
 
-export function getHrvRatio({ health, hrvMedianMs }: Recovery): number | null {
+function getHrvRatio({ health, hrvMedianMs }: Recovery): number | null {
   return health?.hrvMs && hrvMedianMs ? health.hrvMs / hrvMedianMs : null;
 }
 

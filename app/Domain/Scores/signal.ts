@@ -1,6 +1,6 @@
 import { calculateIntakeTotals } from '@Domain/Intake/intakeTotals';
 import { isMissed, isOpen } from '@Domain/Plan/block';
-import { resolveClockTime } from '@Domain/Time/dayFrame';
+import { isLateEvening, resolveClockTime } from '@Domain/Time/dayFrame';
 import { containsPoint, type Interval } from '@Domain/Time/interval';
 import { toDayMinute } from '@Domain/Time/timeZone';
 import { HOUR_MIN, HOUR_MS } from '@Domain/Time/units';
@@ -32,7 +32,7 @@ export type SignalName =
   | 'allDone'
   | 'steady';
 
-export interface SignalInput {
+interface SignalInput {
   day: DayRecords;
   nowMs: number;
   peak: Interval;
@@ -49,24 +49,24 @@ export function selectSignal({ day, nowMs, peak, dip }: SignalInput): SignalName
   const nowMin = toDayMinute(frame, nowMs);
   const isWithinHourBefore = (minute: number) => nowMin >= minute - HOUR_MIN && nowMin < minute;
   const intake = calculateIntakeTotals(intakeLogs, goals, frame);
+  const battery = calculateBodyBattery(recovery, blocks, nowMs);
   const hadRecentCaffeine = intakeLogs.some(
     ({ kind, ts }) => kind === 'caffeine' && nowMs - Date.parse(ts) < CAFFEINE_WARNING_MS,
   );
-  const isMorning = nowMin < frame.wakeMin + RECOVERY_WARNING_MIN;
+  const isNight = nowMin >= frame.bedtimeMin || nowMin < frame.wakeMin - 2 * HOUR_MIN;
+  const isDaytime = !isNight && !isLateEvening(frame, nowMin);
+  const isMorning = !isNight && nowMin < frame.wakeMin + RECOVERY_WARNING_MIN;
   const dayShare = (nowMin - frame.wakeMin) / (frame.bedtimeMin - frame.wakeMin);
 
   return selectFirstMatch([
     ['lateCaffeine', hadRecentCaffeine && intake.hasLateCaffeine],
     ['overCap', hadRecentCaffeine && intake.isOverCap],
-    ['sleepTime', nowMin >= frame.bedtimeMin || nowMin < frame.wakeMin - 2 * HOUR_MIN],
     ['lowHrv', isMorning && hasLowHrv(recovery)],
     ['shortSleep', isMorning && hasShortSleep(recovery)],
-    ['windDown', nowMin >= frame.bedtimeMin - 2 * HOUR_MIN],
-    ['missedBlocks', blocks.some((block) => isMissed(block, nowMs))],
-    [
-      'lowBattery',
-      calculateBodyBattery(recovery, blocks, nowMs).currentValue < LOW_BATTERY_THRESHOLD,
-    ],
+    ['missedBlocks', isDaytime && blocks.some((block) => isMissed(block, nowMs))],
+    ['lowBattery', isDaytime && battery.currentValue < LOW_BATTERY_THRESHOLD],
+    ['sleepTime', isNight],
+    ['windDown', isLateEvening(frame, nowMin)],
     ['peakSoon', isWithinHourBefore(peak.start)],
     ['peakNow', containsPoint(peak, nowMin)],
     [

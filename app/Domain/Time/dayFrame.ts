@@ -2,7 +2,9 @@ import { type ClockTime, countMinutesBetween, parseClockTime, wrapMinute } from 
 import type { Interval } from './interval';
 import type { LocalDate } from './localDate';
 import { type TimeZone, toInstantMs, toTimestamp, type ZonedDate } from './timeZone';
-import { DAY_MIN, MINUTE_MS } from './units';
+import { DAY_MIN, HOUR_MIN, MINUTE_MS } from './units';
+
+const LATE_EVENING_MIN = 2 * HOUR_MIN;
 
 export interface SleepSchedule {
   wakeTime: ClockTime;
@@ -55,6 +57,10 @@ export function getClockTimeInstantMs(frame: DayFrame, time: ClockTime): number 
 
 export function getWakingInterval(frame: DayFrame): Interval {
   return { start: frame.wakeMin, end: frame.bedtimeMin };
+}
+
+export function isLateEvening(frame: DayFrame, minute: number): boolean {
+  return minute >= frame.bedtimeMin - LATE_EVENING_MIN;
 }
 
 export function getFrameIntervalMs(frame: DayFrame): Interval {

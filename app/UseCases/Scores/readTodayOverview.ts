@@ -3,26 +3,41 @@ import { calculateIntakeTotals } from '@Domain/Intake/intakeTotals';
 import { hasEnded, isMissed, isOpen } from '@Domain/Plan/block';
 import { calculateBodyBattery } from '@Domain/Scores/bodyBattery';
 import type { DayRecords } from '@Domain/Scores/dayRecords';
-import { calculateIntegrity, sumFocusMin } from '@Domain/Scores/integrity';
+import { calculateIntegrity, countsAsPlanned, sumFocusMin } from '@Domain/Scores/integrity';
 import { selectSignal } from '@Domain/Scores/signal';
+import { isLateEvening } from '@Domain/Time/dayFrame';
 import { getSingleDateRange } from '@Domain/Time/localDate';
 import { floorToStep } from '@Domain/Time/rounding';
-import { HOUR_MIN, MINUTE_MS } from '@Domain/Time/units';
+import { MINUTE_MS } from '@Domain/Time/units';
 import type { AppContext } from '@UseCases/context';
 import { getNowMin } from '@UseCases/Day/currentDay';
 import { readEnergyForecast } from '@UseCases/Energy/readEnergyForecast';
 import { describeBlocks } from '@UseCases/Plan/describeBlocks';
 import { listPulseReadings } from '@UseCases/Pulse/pulseReadings';
+import { sortBy } from 'es-toolkit';
 
 import { readDayRecords } from './readDayRecords';
 
 const NEXT_BLOCK_COUNT = 3;
 
 /** Says why no block is left, for Home's empty state. */
-function getDayPhase({ blocks, frame }: DayRecords, nowMin: number, missedCount: number) {
-  if (nowMin >= frame.bedtimeMin - 2 * HOUR_MIN) return 'lateEvening';
+function getDayPhase({ blocks, frame }: DayRecords, nowMin: number) {
+  if (isLateEvening(frame, nowMin)) return 'lateEvening';
   if (blocks.length === 0) return 'noPlan';
-  return missedCount === 0 && blocks.some(({ done }) => done) ? 'allDone' : 'nothingLeft';
+  const dueBlocks = blocks.filter((block) => countsAsPlanned(block) || block.habitId !== null);
+  return dueBlocks.some(({ done }) => done) && !dueBlocks.some(isOpen) ? 'allDone' : 'nothingLeft';
+}
+
+function readLatestMood(context: AppContext, { frame, recovery: { checkIn } }: DayRecords) {
+  const ratings = [
+    ...(checkIn ? [{ ts: checkIn.createdAt, mood: checkIn.mood }] : []),
+    ...moodLogRepository.listInRange(context.database, getSingleDateRange(frame.date)),
+  ];
+  return (
+    sortBy(ratings, ['ts'])
+      .flatMap(({ mood }) => mood ?? [])
+      .at(-1) ?? null
+  );
 }
 
 /** Reads everything that Home shows about today. */
@@ -33,7 +48,6 @@ export function readTodayOverview(context: AppContext) {
   const nowMin = getNowMin(context);
   const forecast = readEnergyForecast(context, frame.date);
   const missedCount = blocks.filter((block) => isMissed(block, nowMs)).length;
-  const moodLogs = moodLogRepository.listInRange(context.database, getSingleDateRange(frame.date));
   return {
     frame,
     nowMin,
@@ -47,9 +61,9 @@ export function readTodayOverview(context: AppContext) {
     focusMin: sumFocusMin(day),
     intake: calculateIntakeTotals(day.intakeLogs, goals, frame),
     signal: selectSignal({ day, nowMs, ...forecast.curve }),
-    latestMood: [recovery.checkIn, ...moodLogs].flatMap((log) => log?.mood ?? []).at(-1) ?? null,
+    latestMood: readLatestMood(context, day),
     latestBpm: listPulseReadings(context, 1).at(0)?.bpm ?? null,
-    phase: getDayPhase(day, nowMin, missedCount),
+    phase: getDayPhase(day, nowMin),
     nextBlocks: describeBlocks(context, frame, blocks)
       .filter(({ block }) => isOpen(block) && !hasEnded(block, nowMs))
       .slice(0, NEXT_BLOCK_COUNT),

@@ -1,0 +1,74 @@
+import type { Block } from '@Domain/Plan/block';
+import { logMood } from '@UseCases/CheckIn/logMood';
+import { saveCheckIn } from '@UseCases/CheckIn/saveCheckIn';
+import { rebuildDay } from '@UseCases/Plan/rebuildDay';
+import { readTodayOverview } from '@UseCases/Scores/readTodayOverview';
+
+import { createTestContext, TODAY } from '../../support/createTestContext';
+import { CHECK_IN, createBlock, setClock, storeBlocks } from '../../support/dayFixtures';
+
+const DONE_BLOCK = createBlock('09:00', 60, { done: true });
+
+test.each(['08:00', '10:40', '11:50', '13:10', '15:20', '19:00'])(
+  'a rebuild at %s keeps the current Body Battery',
+  async (time) => {
+    const context = await createTestContext();
+    rebuildDay(context);
+    setClock(context, time);
+    const expected = readTodayOverview(context).battery.currentValue;
+
+    rebuildDay(context);
+
+    expect(readTodayOverview(context).battery.currentValue).toBe(expected);
+  },
+);
+
+test('the next blocks are the first 3 open ones, starting with the running one', async () => {
+  const context = await createTestContext({ time: `${TODAY}T08:30` });
+  const blocks = ['07:00', '08:00', '10:00', '11:00', '12:00'].map((time) =>
+    createBlock(time, 60, { title: time }),
+  );
+  storeBlocks(context, DONE_BLOCK, ...blocks);
+
+  const titles = readTodayOverview(context).nextBlocks.map(({ block }) => block.title);
+
+  expect(titles).toEqual(['08:00', '10:00', '11:00']);
+});
+
+test.each<[string, string, string, Block[]]>([
+  ['noPlan', 'no block', '17:00', []],
+  ['allDone', 'every block ticked', '17:00', [DONE_BLOCK]],
+  [
+    'allDone',
+    'only a generated meal unticked',
+    '17:00',
+    [DONE_BLOCK, createBlock('12:00', 45, { type: 'meal', source: 'generated' })],
+  ],
+  ['nothingLeft', "the user's own block unticked", '17:00', [DONE_BLOCK, createBlock('12:00', 45)]],
+  ['lateEvening', 'two hours until bedtime', '21:00', []],
+])('the phase is %s with %s', async (expected, _, time, blocks) => {
+  const context = await createTestContext({ time: `${TODAY}T${time}` });
+  storeBlocks(context, ...blocks);
+
+  expect(readTodayOverview(context).phase).toBe(expected);
+});
+
+test('a check-in after a mood log gives the latest mood', async () => {
+  const context = await createTestContext();
+  logMood(context, { mood: 1, energy: null });
+  setClock(context, '09:00');
+
+  saveCheckIn(context, { ...CHECK_IN, mood: 5 });
+
+  expect(readTodayOverview(context).latestMood).toBe(5);
+});
+
+test('a rating of energy alone keeps the latest mood', async () => {
+  const context = await createTestContext();
+  logMood(context, { mood: 4, energy: null });
+  setClock(context, '09:00');
+
+  logMood(context, { mood: null, energy: 2 });
+
+  expect(readTodayOverview(context).latestMood).toBe(4);
+});
