@@ -9,8 +9,10 @@ import { toInstantMs } from '@Domain/Time/timeZone';
 import { DAY_MIN, HOUR_MIN, MINUTE_MS } from '@Domain/Time/units';
 import { range, sortBy } from 'es-toolkit';
 
+import { getDeferredInstantMs } from './silentInterval';
+
 /** iOS keeps at most 64 pending notifications. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 const DATED_SHUTDOWN_DAY_COUNT = 30;
 const ENERGY_PROMPT_DAY_COUNT = 7;
 /** Two prompts for each weekday as shares of the waking day, so that a week samples every hour. */
@@ -40,13 +42,13 @@ export type Reminder =
       trigger: { type: 'daily'; hour: number; minute: number };
     };
 
-export interface ReminderInput {
+interface ReminderInput {
   nowMs: number;
   today: DayFrame;
   settings: Settings;
   upcomingBlocks: Block[];
-  /** The time that the current or the latest Focus session covers, in epoch milliseconds. */
-  focusInterval: Interval | null;
+  /** The time that the current or the latest Focus session silences, in epoch milliseconds. */
+  silentInterval: Interval | null;
   isFocusRunning: boolean;
 }
 
@@ -59,21 +61,21 @@ function planShutdownReminders({
   nowMs,
   today,
   settings,
-  focusInterval,
+  silentInterval,
 }: ReminderInput): Reminder[] {
   const clockMin = parseClockTime(settings.shutdownTime);
   const daily: Reminder = {
     kind: 'shutdown',
     trigger: { type: 'daily', hour: Math.floor(clockMin / HOUR_MIN), minute: clockMin % HOUR_MIN },
   };
-  if (focusInterval === null) return [daily];
+  if (silentInterval === null) return [daily];
 
   const shutdownMin = resolveClockTime(today, settings.shutdownTime);
   const occurrencesMs = range(-1, DATED_SHUTDOWN_DAY_COUNT).map((dayOffset) =>
     toInstantMs(today, shutdownMin + dayOffset * DAY_MIN),
   );
-  const coveredMs = occurrencesMs.find((instantMs) => containsPoint(focusInterval, instantMs));
-  const deferredMs = focusInterval.end + MINUTE_MS;
+  const coveredMs = occurrencesMs.find((instantMs) => containsPoint(silentInterval, instantMs));
+  const deferredMs = getDeferredInstantMs(silentInterval);
   if (coveredMs === undefined || deferredMs <= nowMs) return [daily];
 
   const deferred = createDatedReminder('shutdown', deferredMs);
@@ -94,19 +96,19 @@ function planEnergyPrompts(today: DayFrame): DatedReminder[] {
 
 /** Returns every notification that should be pending. */
 export function planReminders(input: ReminderInput): Reminder[] {
-  const { nowMs, settings, focusInterval } = input;
+  const { nowMs, settings, silentInterval } = input;
   const blocks = settings.blockRemindersEnabled ? input.upcomingBlocks.filter(isOpen) : [];
   const optionalReminders = [
     ...blocks.map((block) => createDatedReminder('blockStart', Date.parse(block.start), block)),
     ...(settings.energyPromptsEnabled ? planEnergyPrompts(input.today) : []),
   ].filter(
     ({ trigger: { instantMs } }) =>
-      instantMs > nowMs && !(focusInterval && containsPoint(focusInterval, instantMs)),
+      instantMs > nowMs && !(silentInterval && containsPoint(silentInterval, instantMs)),
   );
 
   return [
-    ...(focusInterval && input.isFocusRunning
-      ? [createDatedReminder('focusEnd', focusInterval.end)]
+    ...(input.isFocusRunning && silentInterval && silentInterval.end > nowMs
+      ? [createDatedReminder('focusEnd', silentInterval.end)]
       : []),
     ...planShutdownReminders(input),
     ...sortBy(optionalReminders, [({ trigger }) => trigger.instantMs]),

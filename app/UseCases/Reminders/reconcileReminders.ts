@@ -1,14 +1,10 @@
-import { focusSessionRepository } from '@Database/Repositories/focusSessionRepository';
-import { getPlannedEndMs } from '@Domain/Focus/activeSession';
-import { getDurationMin, getIntervalMs } from '@Domain/Plan/block';
+import { getDurationMin } from '@Domain/Plan/block';
 import { planReminders, type Reminder } from '@Domain/Reminders/planReminders';
-import type { Interval } from '@Domain/Time/interval';
-import { getTrailingRange } from '@Domain/Time/localDate';
 import { getBlockTitle } from '@Locales/blockText';
 import { formatDuration } from '@Locales/formatDuration';
 import type { NotificationRequest } from '@Services/NotificationScheduler';
 import type { AppContext } from '@UseCases/context';
-import { getDayFrame, getToday, getUpcomingRange } from '@UseCases/Day/currentDay';
+import { getDayFrame, getUpcomingRange } from '@UseCases/Day/currentDay';
 import { getActiveSession } from '@UseCases/Focus/controlSession';
 import { listBlocks } from '@UseCases/Plan/readSchedule';
 import { readSettings } from '@UseCases/Settings/readSettings';
@@ -19,15 +15,6 @@ const latestRuns = new WeakMap<AppContext, Promise<void>>();
 
 /** Whether exact alarms were available when this launch last scheduled its reminders. */
 const scheduledExactness = new WeakMap<AppContext, boolean>();
-
-function readFocusInterval(context: AppContext): Interval | null {
-  const activeSession = getActiveSession(context);
-  if (activeSession) return { start: activeSession.startMs, end: getPlannedEndMs(activeSession) };
-  const latestSession = focusSessionRepository
-    .listInRange(context.database, getTrailingRange(getToday(context), 2))
-    .at(-1);
-  return latestSession ? getIntervalMs(latestSession) : null;
-}
 
 /** The id covers the trigger and the text, so a change of either replaces the notification. */
 function toRequest(t: TFunction, { kind, block, trigger }: Reminder): NotificationRequest {
@@ -53,7 +40,7 @@ function listExpectedRequests(context: AppContext): NotificationRequest[] {
     today: getDayFrame(context),
     settings,
     upcomingBlocks: listBlocks(context, getUpcomingRange(context)),
-    focusInterval: readFocusInterval(context),
+    silentInterval: context.store.getState().focus.silentInterval,
     isFocusRunning: getActiveSession(context)?.isPaused === false,
   });
   return reminders.map((reminder) => toRequest(context.i18n.getFixedT(settings.locale), reminder));
