@@ -7,27 +7,42 @@ import {
   subtractIntervals,
   sumLengths,
 } from '@Domain/Time/interval';
-import type { ZonedDate } from '@Domain/Time/timeZone';
-import { MINUTE_MS } from '@Domain/Time/units';
+import { toInstantMs, type ZonedDate } from '@Domain/Time/timeZone';
+import { HOUR_MIN, HOUR_MS, MINUTE_MS } from '@Domain/Time/units';
 import { maxBy } from 'es-toolkit';
 
 import { getSleepWindow, type SleepSample } from './healthSamples';
 
 /** A longer time awake separates two sleep periods, such as the night and a nap. */
 const MAX_AWAKENING_MS = 90 * MINUTE_MS;
+const MAX_NAP_MS = 3 * HOUR_MS;
+const EARLIEST_NAP_START_MIN = 8 * HOUR_MIN;
 
-export interface SleepTotals {
+interface SleepTotals {
   asleepMin: number | null;
   inBedMin: number | null;
-  /** The period with the most sleep, in epoch milliseconds. */
-  mainSleep: Interval | null;
+  /** The period with the most sleep, in epoch milliseconds. Null when there are only naps. */
+  mainSleep: (Interval & { source: 'asleep' | 'inBed' }) | null;
 }
 
-function findMainSleep(intervals: Interval[]): Interval | null {
-  const periods = mergeIntervals(intervals, MAX_AWAKENING_MS);
+/** A nap ends before the wake date begins, or is a short period in its daytime. */
+function isNap(period: Interval, wakeDate: ZonedDate): boolean {
+  const isDaytime = period.start >= toInstantMs(wakeDate, EARLIEST_NAP_START_MIN);
+  return period.end < toInstantMs(wakeDate, 0) || (isDaytime && getLength(period) <= MAX_NAP_MS);
+}
+
+function findMainSleep(
+  intervals: Interval[],
+  source: 'asleep' | 'inBed',
+  wakeDate: ZonedDate,
+): SleepTotals['mainSleep'] {
+  const periods = mergeIntervals(intervals, MAX_AWAKENING_MS).filter(
+    (period) => !isNap(period, wakeDate),
+  );
   const getSleepMs = (period: Interval) =>
     sumLengths(intervals.filter((interval) => hasOverlap(interval, period)));
-  return maxBy(periods, getSleepMs) ?? null;
+  const mainPeriod = maxBy(periods, getSleepMs);
+  return mainPeriod ? { ...mainPeriod, source } : null;
 }
 
 function sumMinutes(intervals: Interval[]): number | null {
@@ -50,6 +65,6 @@ export function aggregateSleep(samples: SleepSample[], wakeDate: ZonedDate): Sle
   return {
     asleepMin: sumMinutes(asleep),
     inBedMin: sumMinutes(inBed),
-    mainSleep: findMainSleep(asleep) ?? findMainSleep(inBed),
+    mainSleep: findMainSleep(asleep, 'asleep', wakeDate) ?? findMainSleep(inBed, 'inBed', wakeDate),
   };
 }

@@ -17,7 +17,7 @@ function averageHrv(samples: HrvSample[], window: Interval): number | null {
     : null;
 }
 
-/** Returns null when `samples` holds no metric at all. */
+/** Returns null when `samples` holds no metric at all. Naps alone leave the sleep unknown. */
 export function summarizeSamples(
   samples: HealthSamples,
   day: ZonedDate,
@@ -28,8 +28,8 @@ export function summarizeSamples(
   const hrvMs = overnightHrvMs ?? averageHrv(samples.hrvSamples, getActivityWindow(day));
   const row: HealthDaily = {
     date: day.date,
-    sleepMin: asleepMin ?? inBedMin,
-    sleepSource: mainSleep && (asleepMin === null ? 'inBed' : 'asleep'),
+    sleepMin: mainSleep && (mainSleep.source === 'asleep' ? asleepMin : inBedMin),
+    sleepSource: mainSleep && mainSleep.source,
     wakeTime: mainSleep && toClockTime(toDayMinute(day, mainSleep.end)),
     hrvMs,
     hrvMethod: hrvMs === null ? null : samples.hrvMethod,

@@ -8,7 +8,7 @@ import { readSettings } from '@UseCases/Settings/readSettings';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
 
 import { readHealthLinkStatus } from './readHealth';
-import { syncHealth } from './syncHealth';
+import { cancelHealthSync, syncHealth } from './syncHealth';
 
 /** Resolves after the system prompt. The first sync continues in the background. */
 export async function linkHealth(context: AppContext): Promise<void> {
@@ -37,5 +37,6 @@ export function unlinkHealth(
     deletedRows.forEach(({ date }) => healthDailyRepository.deleteByDate(database, date));
     recalculateScoresOf(context, deletedRows);
   });
+  cancelHealthSync(context);
   context.store.dispatch(flagsSlice.actions.setFlags({ lastHealthSyncMs: null }));
 }

@@ -21,7 +21,10 @@ const QUERY_TIMEOUT_MS = 10 * SECOND_MS;
 /** Watches deliver late, so yesterday is always read again. */
 const MIN_SYNC_DAY_COUNT = 2;
 
-const runningSyncs = new WeakMap<AppContext, Promise<void>>();
+const runningSyncs = new WeakMap<
+  AppContext,
+  { promise: Promise<void>; controller: AbortController }
+>();
 
 function getSyncRange(context: AppContext): DateRange {
   const today = getToday(context);
@@ -41,7 +44,7 @@ function getSyncRange(context: AppContext): DateRange {
 
 function storeRows(context: AppContext, rows: HealthDaily[], range: DateRange): void {
   const { database } = context;
-  if (rows.length === 0 || !readSettings(context).healthLinked) return;
+  if (rows.length === 0) return;
   commitChanges(context, () => {
     for (const row of rows) {
       healthDailyRepository.save(
@@ -53,25 +56,27 @@ function storeRows(context: AppContext, rows: HealthDaily[], range: DateRange): 
   });
 }
 
+function reportState(context: AppContext, state: Partial<HealthSyncState>): void {
+  context.store.dispatch(deviceSlice.actions.updateHealthSync(state));
+}
+
 /** Reads the newest date first and stops at the first failure, keeping the dates read until then. */
-async function readAndStoreRange(
-  context: AppContext,
-  reportState: (state: Partial<HealthSyncState>) => void,
-): Promise<void> {
+async function readAndStoreRange(context: AppContext, signal: AbortSignal): Promise<void> {
+  const isCancelled = () => signal.aborted || !readSettings(context).healthLinked;
   const range = getSyncRange(context);
   const dates = listDates(range).reverse();
   const rows: HealthDaily[] = [];
   try {
     for (const [index, date] of dates.entries()) {
-      if (!readSettings(context).healthLinked) return;
-      reportState({ status: 'syncing', syncedDayCount: index, dayCount: dates.length });
+      reportState(context, { status: 'syncing', syncedDayCount: index, dayCount: dates.length });
       const samples = await rejectAfterTimeout(context.health.getDay(date), QUERY_TIMEOUT_MS);
+      if (isCancelled()) return;
       const row =
         samples && summarizeSamples(samples, getDayFrame(context, date), getNowTimestamp(context));
       if (row) rows.push(row);
     }
   } finally {
-    storeRows(context, rows, range);
+    if (!isCancelled()) storeRows(context, rows, range);
   }
   context.store.dispatch(
     flagsSlice.actions.setFlags({ lastHealthSyncMs: context.clock.getNowMs() }),
@@ -81,15 +86,26 @@ async function readAndStoreRange(
 /** Runs one sync at a time. A failure is reported in the store and retried by the next call. */
 export function syncHealth(context: AppContext): Promise<void> {
   if (!readSettings(context).healthLinked) return Promise.resolve();
-  const reportState = (state: Partial<HealthSyncState>) => {
-    context.store.dispatch(deviceSlice.actions.updateHealthSync(state));
+  const runningSync = runningSyncs.get(context);
+  if (runningSync) return runningSync.promise;
+
+  const controller = new AbortController();
+  const finishSync = (status: HealthSyncState['status']) => {
+    if (controller.signal.aborted) return;
+    runningSyncs.delete(context);
+    reportState(context, { status });
   };
-  const sync =
-    runningSyncs.get(context) ??
-    readAndStoreRange(context, reportState)
-      .then(() => reportState({ status: 'idle' }))
-      .catch(() => reportState({ status: 'failed' }))
-      .finally(() => runningSyncs.delete(context));
-  runningSyncs.set(context, sync);
-  return sync;
+  const promise = readAndStoreRange(context, controller.signal).then(
+    () => finishSync('idle'),
+    () => finishSync('failed'),
+  );
+  runningSyncs.set(context, { promise, controller });
+  return promise;
+}
+
+/** Discards the results of a running sync, so that the next call to `syncHealth` starts a new one. */
+export function cancelHealthSync(context: AppContext): void {
+  runningSyncs.get(context)?.controller.abort();
+  runningSyncs.delete(context);
+  reportState(context, { status: 'idle' });
 }
