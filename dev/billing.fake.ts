@@ -63,6 +63,7 @@ export function createFakeBilling(clock: Clock) {
     openSubscriptionManagement: async () => {},
     async restore() {
       await connectToStore();
+      if (state.scenario === 'slow') await delay(SLOW_DELAY_MS);
       state.isKnownLocally = true;
       return getActiveEntitlement();
     },

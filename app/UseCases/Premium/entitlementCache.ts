@@ -9,6 +9,9 @@ import type { StoreEntitlement } from '@Domain/Premium/product';
 import { type AppContext, commitChanges } from '@UseCases/context';
 import { attemptAsync } from 'es-toolkit';
 
+/** The refresh whose answer may replace the cache. A later refresh, purchase or restore supersedes it. */
+const currentRefreshes = new WeakMap<AppContext, Promise<unknown>>();
+
 export function readEntitlement(context: AppContext): Entitlement | null {
   return entitlementRepository.find(context.database);
 }
@@ -22,6 +25,7 @@ function saveEntitlement(context: AppContext, entitlement: Entitlement): void {
 }
 
 export function replaceEntitlement(context: AppContext, storeEntitlement: StoreEntitlement): void {
+  currentRefreshes.delete(context);
   saveEntitlement(context, createEntitlement(storeEntitlement, context.clock.getNowMs()));
 }
 
@@ -30,7 +34,9 @@ export async function refreshEntitlement(context: AppContext): Promise<void> {
   const cached = readEntitlement(context);
   if (cached?.premium)
     saveEntitlement(context, recordOfflineTime(cached, context.clock.getNowMs()));
-  const [, storeEntitlement] = await attemptAsync(() => context.billing.currentEntitlement());
-  const wasGrantedMeanwhile = !cached?.premium && readEntitlement(context)?.premium;
-  if (storeEntitlement && !wasGrantedMeanwhile) replaceEntitlement(context, storeEntitlement);
+  const refresh = attemptAsync(() => context.billing.currentEntitlement());
+  currentRefreshes.set(context, refresh);
+  const [, storeEntitlement] = await refresh;
+  if (storeEntitlement && currentRefreshes.get(context) === refresh)
+    replaceEntitlement(context, storeEntitlement);
 }
