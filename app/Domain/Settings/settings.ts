@@ -3,6 +3,7 @@ import type { SleepSchedule } from '@Domain/Time/dayFrame';
 import { getWeekday, type LocalDate } from '@Domain/Time/localDate';
 import { HOUR_MIN } from '@Domain/Time/units';
 import { clockTimeSchema, reportRule, weekdaysSchema } from '@Domain/Validation/fields';
+import { pickBy } from 'es-toolkit';
 import * as z from 'zod';
 
 export const LOCALES = ['en', 'uk', 'de'] as const;
@@ -57,14 +58,15 @@ function getDefaultTimes({ wakeTime, sleepTime }: SleepSchedule) {
   };
 }
 
-/** Until Onboarding is finished, the work hours, the cutoff and the reminder follow the schedule. */
+/** Until Onboarding is finished, each time that still has its default value follows the schedule. */
 export function applySleepSchedule(
   settings: Settings,
   change: Partial<SleepSchedule>,
 ): Partial<Settings> {
-  return settings.onboarded
-    ? change
-    : { ...change, ...getDefaultTimes({ ...settings, ...change }) };
+  if (settings.onboarded) return change;
+  const previousDefaults = getDefaultTimes(settings);
+  const defaults = getDefaultTimes({ ...settings, ...change });
+  return { ...change, ...pickBy(defaults, (_, name) => settings[name] === previousDefaults[name]) };
 }
 
 export function selectLocale(languageCodes: string[]): Locale {
