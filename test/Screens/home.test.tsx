@@ -1,0 +1,109 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { readDayRecords } from '@UseCases/Scores/readDayRecords';
+import { range } from 'es-toolkit';
+
+import { createTestContext, TODAY, TOMORROW } from '../support/createTestContext';
+import {
+  createBlock,
+  findDailyScore,
+  setClock,
+  setDatabaseReadOnly,
+  storeBlocks,
+} from '../support/dayFixtures';
+import { applyChange, getControl, pressControl, renderApp } from '../support/renderApp';
+
+/** It is 08:00, and one high-demand block runs from 08:00 to 10:00. */
+async function renderHome() {
+  const context = await createTestContext();
+  storeBlocks(context, createBlock('08:00', 120));
+  await renderApp(context);
+  return context;
+}
+
+test('ten taps before the next render store ten logs', async () => {
+  const context = await renderHome();
+  const tile = getControl('+250 ml');
+
+  await applyChange(() => range(10).forEach(() => fireEvent.press(tile)));
+
+  expect(readDayRecords(context).intakeLogs).toHaveLength(10);
+  expect(getControl('+250 ml, 2,500/2,000')).toBeOnTheScreen();
+});
+
+test('Undo removes only the latest quick log', async () => {
+  const context = await renderHome();
+  await pressControl('+250 ml');
+  await pressControl('+1 coffee');
+
+  await pressControl('Undo');
+
+  expect(readDayRecords(context).intakeLogs).toMatchObject([{ kind: 'water' }]);
+});
+
+test('a failed write shows an error and no success', async () => {
+  const context = await renderHome();
+  setDatabaseReadOnly(context, true);
+
+  await pressControl('+250 ml');
+
+  expect(screen.getByText('That did not work. Please try again.')).toBeOnTheScreen();
+  expect(getControl('+250 ml, 0/2,000')).toBeOnTheScreen();
+  expect(context.device.state.playedHaptics).toEqual(['warning']);
+});
+
+test('Home rolls over at midnight and the previous date keeps its score', async () => {
+  const context = await createTestContext({ time: `${TODAY}T23:59` });
+  await renderApp(context);
+  await pressControl('+250 ml');
+
+  await applyChange(() => setClock(context, '00:00', TOMORROW));
+
+  expect(screen.getByText('Wednesday, 13 January')).toBeOnTheScreen();
+  expect(getControl('+250 ml, 0/2,000')).toBeOnTheScreen();
+  // Water gives 0.625 and caffeine 5 of the 40 points that are due.
+  expect(findDailyScore(context, TODAY)?.integrity).toBe(14);
+});
+
+test('Body Battery and the running block follow the clock', async () => {
+  const context = await renderHome();
+
+  await applyChange(() => setClock(context, '09:30'));
+
+  expect(getControl('Body Battery 41')).toBeOnTheScreen();
+  expect(screen.getByText('30 min left')).toBeOnTheScreen();
+});
+
+test('ticking the last block raises Integrity and shows that all is done', async () => {
+  await renderHome();
+
+  await pressControl('Mark “Report” as done', 'checkbox');
+
+  // Blocks give 40 and caffeine 5 of the 80 points that are due.
+  expect(getControl('Integrity 56')).toBeOnTheScreen();
+  expect(screen.getByText('All done for today')).toBeOnTheScreen();
+});
+
+test('Body Battery opens its parts', async () => {
+  await renderApp(await createTestContext({ settings: { healthLinked: true } }));
+
+  await pressControl('Body Battery');
+
+  for (const part of ['40', '+26', '+10']) expect(screen.getByText(part)).toBeOnTheScreen();
+});
+
+test('Integrity opens its parts and what would raise it', async () => {
+  await renderHome();
+
+  await pressControl('Integrity');
+
+  expect(screen.getByText('0 of 120 min')).toBeOnTheScreen();
+  expect(screen.getByText('The most to gain: Blocks done, up to +50.')).toBeOnTheScreen();
+});
+
+test('the signal about water opens the water sheet', async () => {
+  await renderApp(await createTestContext({ time: `${TODAY}T18:00` }));
+
+  await pressControl('You are behind on water');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('250');
+});
