@@ -4,7 +4,7 @@ import { mapValues } from 'es-toolkit';
 
 import type { Database } from './database';
 import * as schema from './schema';
-import { createInsertIfMissing } from './statements';
+import { createBulkInsert } from './statements';
 
 export type TableName = keyof typeof schema;
 export type TableRows = { [Name in TableName]: (typeof schema)[Name]['$inferSelect'][] };
@@ -12,7 +12,7 @@ export type TableRows = { [Name in TableName]: (typeof schema)[Name]['$inferSele
 export const TABLES: Record<TableName, SQLiteTable> = { ...schema };
 export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
 
-const INSERT_STATEMENTS = mapValues(TABLES, createInsertIfMissing);
+const BULK_INSERTS = mapValues(TABLES, createBulkInsert);
 
 export function readAllTables(database: Database): TableRows {
   return mapValues(TABLES, (table) => database.select().from(table).all()) as TableRows;
@@ -28,8 +28,8 @@ export function countAllTables(database: Database): Record<TableName, number> {
 /** Skips each row whose key exists. Must run inside a transaction, which checks references on commit. */
 export function insertMissingRows(database: Database, rowsByTable: Partial<TableRows>): void {
   database.run(sql`PRAGMA defer_foreign_keys = ON`);
-  for (const [name, rows] of Object.entries(rowsByTable)) {
-    rows.forEach((row) => INSERT_STATEMENTS[name as TableName](database, row));
+  for (const [name, rows] of Object.entries<Record<string, unknown>[]>(rowsByTable)) {
+    BULK_INSERTS[name as TableName](database, rows);
   }
 }
 

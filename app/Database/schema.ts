@@ -11,12 +11,30 @@ import type { Entitlement } from '@Domain/Premium/entitlement';
 import type { PulseReading } from '@Domain/Pulse/pulseReading';
 import type { Settings } from '@Domain/Settings/settings';
 import type { Task } from '@Domain/Tasks/task';
-import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { isNotNull } from 'drizzle-orm';
+import {
+  customType,
+  index,
+  integer,
+  primaryKey,
+  real,
+  type SQLiteColumn,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
 
 // Every export of this module is a table, and every table is part of the user's data export.
 
 const defineBoolean = () => integer({ mode: 'boolean' }).notNull();
-const defineJson = <Value>() => text({ mode: 'json' }).$type<Value>();
+/** Drizzle's own JSON mode stores a null that is bound to a placeholder as the text `null`. */
+const defineJson = <Value>() =>
+  customType<{ data: Value; driverData: string | null }>({
+    dataType: () => 'text',
+    toDriver: (value) => (value === null ? null : JSON.stringify(value)),
+    fromDriver: (json) => JSON.parse(String(json)),
+  })();
+const defineSparseIndex = (name: string, column: SQLiteColumn) =>
+  index(name).on(column).where(isNotNull(column));
 
 export const settings = sqliteTable('settings', {
   id: integer().$type<1>().primaryKey(),
@@ -124,8 +142,9 @@ export const blocks = sqliteTable(
   },
   (table) => [
     index('blocksByDate').on(table.date),
-    index('blocksByTask').on(table.taskId),
-    index('blocksByRoutine').on(table.routineId),
+    defineSparseIndex('blocksByTask', table.taskId),
+    defineSparseIndex('blocksByHabit', table.habitId),
+    defineSparseIndex('blocksByRoutine', table.routineId),
   ],
 );
 
@@ -191,7 +210,10 @@ export const autopilotRuns = sqliteTable(
     undone: defineBoolean(),
     edit: defineJson<PlanEdit>(),
   },
-  (table) => [index('autopilotRunsByDate').on(table.date)],
+  (table) => [
+    index('autopilotRunsByDate').on(table.date),
+    index('autopilotRunsWithEdit').on(table.id).where(isNotNull(table.edit)),
+  ],
 );
 
 export const focusSessions = sqliteTable(

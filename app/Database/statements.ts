@@ -1,11 +1,13 @@
 import type { DateRange } from '@Domain/Time/localDate';
 import { between, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { mapValues, memoize } from 'es-toolkit';
+import { chunk, mapValues, memoize } from 'es-toolkit';
 
 import type { Database } from './database';
 
 // Building a statement costs drizzle more than SQLite needs to run it, so each is built once per database.
+
+const INSERT_BATCH_SIZE = 100;
 
 type Row<Table extends SQLiteTable> = Table['$inferSelect'];
 
@@ -78,12 +80,37 @@ export function createUpsert<Table extends SQLiteTable>(
   };
 }
 
-export function createInsertIfMissing(table: SQLiteTable) {
-  const getStatement = memoize((database: Database) =>
-    database.insert(table).values(createPlaceholders(table)).onConflictDoNothing().prepare(),
+/** Inserts many rows per statement, and skips each row whose key exists. */
+export function createBulkInsert(table: SQLiteTable) {
+  const columns = Object.values(getTableColumns(table));
+  const createRowPlaceholders = (_: unknown, rowIndex: number) =>
+    Object.fromEntries(
+      columns.map(({ name }, columnIndex) => [
+        name,
+        sql`${sql.placeholder(String(rowIndex * columns.length + columnIndex))}`,
+      ]),
+    );
+  const getStatements = memoize((database: Database) =>
+    memoize((rowCount: number) =>
+      database
+        .insert(table)
+        .values(Array.from({ length: rowCount }, createRowPlaceholders))
+        .onConflictDoNothing()
+        .prepare(),
+    ),
   );
-  return (database: Database, row: object) => {
-    getStatement(database).run(row as Record<string, unknown>);
+  return (database: Database, rows: Record<string, unknown>[]) => {
+    const getStatement = getStatements(database);
+    for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
+      const valuesByIndex: Record<number, unknown> = {};
+      batch.forEach((row, rowIndex) =>
+        columns.forEach((column, columnIndex) => {
+          const index = rowIndex * columns.length + columnIndex;
+          valuesByIndex[index] = column.mapToDriverValue(row[column.name]);
+        }),
+      );
+      getStatement(batch.length).run(valuesByIndex);
+    }
   };
 }
 

@@ -8,6 +8,8 @@ export const blockRepository = {
   save: createUpsert(blocks, blocks.id),
   deleteById: createDelete(blocks, blocks.id),
 
+  listIds: (database: Database) => database.select({ id: blocks.id }).from(blocks).all(),
+
   listByTask: (database: Database, taskId: string) =>
     database.select().from(blocks).where(eq(blocks.taskId, taskId)).orderBy(blocks.start).all(),
 

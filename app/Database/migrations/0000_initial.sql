@@ -11,6 +11,7 @@ CREATE TABLE `autopilotRuns` (
 );
 --> statement-breakpoint
 CREATE INDEX `autopilotRunsByDate` ON `autopilotRuns` (`date`);--> statement-breakpoint
+CREATE INDEX `autopilotRunsWithEdit` ON `autopilotRuns` (`id`) WHERE "autopilotRuns"."edit" is not null;--> statement-breakpoint
 CREATE TABLE `blocks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
@@ -36,8 +37,9 @@ CREATE TABLE `blocks` (
 );
 --> statement-breakpoint
 CREATE INDEX `blocksByDate` ON `blocks` (`date`);--> statement-breakpoint
-CREATE INDEX `blocksByTask` ON `blocks` (`taskId`);--> statement-breakpoint
-CREATE INDEX `blocksByRoutine` ON `blocks` (`routineId`);--> statement-breakpoint
+CREATE INDEX `blocksByTask` ON `blocks` (`taskId`) WHERE "blocks"."taskId" is not null;--> statement-breakpoint
+CREATE INDEX `blocksByHabit` ON `blocks` (`habitId`) WHERE "blocks"."habitId" is not null;--> statement-breakpoint
+CREATE INDEX `blocksByRoutine` ON `blocks` (`routineId`) WHERE "blocks"."routineId" is not null;--> statement-breakpoint
 CREATE TABLE `checkIns` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
