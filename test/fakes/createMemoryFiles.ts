@@ -56,6 +56,8 @@ export function createMemoryFiles() {
       return entries;
     },
     async extractEntries(archivePath, entryPaths, directoryPath) {
+      const unsafePath = entryPaths.find((path) => path.split('/').includes('..'));
+      if (unsafePath) throw new Error(`ERR_UNSAFE_PATH: ${unsafePath} leaves ${directoryPath}`);
       const entries = unzipSync(getBytes(archivePath), {
         filter: ({ name }) => entryPaths.includes(name),
       });

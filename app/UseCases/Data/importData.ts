@@ -1,20 +1,15 @@
-import { countAllTables, insertMissingRows, type TableName } from '@Database/allTables';
-import { habitRepository } from '@Database/Repositories/habitRepository';
+import { countAllTables, type TableName } from '@Database/allTables';
 import { settingsRepository } from '@Database/Repositories/settingsRepository';
-import { ALL_DATES } from '@Domain/Time/localDate';
+import type { Settings } from '@Domain/Settings/settings';
 import type { VisionCard } from '@Domain/Vision/visionCard';
 import { type AppContext, commitChanges } from '@UseCases/context';
-import { getUpcomingRange } from '@UseCases/Day/currentDay';
-import { recalculateStreaks } from '@UseCases/Habits/writeHabitLog';
 import { linkHealth } from '@UseCases/Health/linkHealth';
-import { recalculateScoresOf } from '@UseCases/Scores/recalculateScores';
-import { readSettings } from '@UseCases/Settings/readSettings';
-import { listVisionCards } from '@UseCases/Vision/visionCards';
-import { attemptAsync, differenceBy, intersectionBy, mapValues, omit, sum } from 'es-toolkit';
+import { getNextCardOrder, listVisionCards } from '@UseCases/Vision/visionCards';
+import { attemptAsync, differenceWith, mapValues, omit, sum } from 'es-toolkit';
 
 import { getImagePath } from './filePaths';
+import { mergeRecords } from './mergeRecords';
 import { discardImportFiles, type ImportSource } from './openImportFile';
-import { selectImportedPlan } from './selectImportedPlan';
 
 /** Tables that hold settings or derived state, which the user does not think of as records. */
 const INTERNAL_TABLES = ['settings', 'entitlement', 'dayPlans', 'dailyScores'] as const;
@@ -41,12 +36,11 @@ export function countFileRecords({ document }: ImportSource): RecordCounts {
 }
 
 function selectNewCards(context: AppContext, { document, imageDirectory }: ImportSource) {
-  const existingCards = listVisionCards(context);
-  const firstOrder = (existingCards.at(-1)?.order ?? -1) + 1;
-  const newCards = differenceBy(
+  const firstOrder = getNextCardOrder(context);
+  const newCards = differenceWith(
     document.entities.visionCards,
-    existingCards,
-    ({ imageUri }) => imageUri,
+    listVisionCards(context),
+    (card, existing) => card.id === existing.id || card.imageUri === existing.imageUri,
   );
   const cards: VisionCard[] = newCards
     .filter(({ imageUri }) => context.files.getSizeBytes(`${imageDirectory}/${imageUri}`) !== null)
@@ -54,48 +48,37 @@ function selectNewCards(context: AppContext, { document, imageDirectory }: Impor
   return { cards, missingImageCount: newCards.length - cards.length };
 }
 
-/** Returns the number of blocks and routines that were left out because they would overlap. */
-function mergeRecords(
+/** Copies the images first, so that no stored card lacks its image, and removes them on failure. */
+async function commitImport(
   context: AppContext,
-  { document }: ImportSource,
-  visionCards: VisionCard[],
-  shouldImportSettings: boolean,
-): number {
-  const { database } = context;
-  const { entities } = document;
-  const settings = entities.settings.at(0);
-  if (settings && shouldImportSettings) settingsRepository.save(database, settings);
-
-  const { blocks, routines, overlapCount } = selectImportedPlan(context, entities);
-  const sharedHabits = intersectionBy(
-    habitRepository.listAll(database),
-    entities.habits,
-    ({ id }) => id,
-  );
-  insertMissingRows(database, {
-    ...omit(entities, ['settings', 'entitlement']),
-    blocks,
-    routines,
-    visionCards,
-  });
-
-  sharedHabits.forEach((habit) => recalculateStreaks(context, habit, ALL_DATES.firstDate));
-  const { checkIns, intakeLogs, focusSessions, habitLogs, healthDaily, dailyScores } = entities;
-  const upcomingDates = Object.values(getUpcomingRange(context)).map((date) => ({ date }));
-  recalculateScoresOf(
-    context,
-    [
-      blocks,
-      checkIns,
-      intakeLogs,
-      focusSessions,
-      habitLogs,
-      healthDaily,
-      dailyScores,
-      upcomingDates,
-    ].flat(),
-  );
-  return overlapCount;
+  source: ImportSource,
+  settings: Settings | undefined,
+): Promise<ImportReport> {
+  const countRecords = () => sum(Object.values(countUserRecords(context)));
+  const fileRecordCount = sum(Object.values(countFileRecords(source)));
+  const { cards, missingImageCount } = selectNewCards(context, source);
+  try {
+    for (const { imageUri } of cards)
+      await context.files.copyFile(`${source.imageDirectory}/${imageUri}`, getImagePath(imageUri));
+    return commitChanges(context, () => {
+      const countBefore = countRecords();
+      if (settings) settingsRepository.save(context.database, settings);
+      const { omittedBlockCount, endedRoutineCount } = mergeRecords(context, {
+        ...omit(source.document.entities, ['settings', 'entitlement']),
+        visionCards: cards,
+      });
+      const addedCount = countRecords() - countBefore;
+      return {
+        addedCount,
+        existingCount: fileRecordCount - addedCount - omittedBlockCount - missingImageCount,
+        overlapCount: omittedBlockCount + endedRoutineCount,
+        missingImageCount,
+      };
+    });
+  } catch (error) {
+    cards.forEach(({ imageUri }) => context.files.deleteFile(getImagePath(imageUri)));
+    throw error;
+  }
 }
 
 /** Merges an export in one transaction. Existing records win, and premium is never imported. */
@@ -104,28 +87,10 @@ export async function importData(
   source: ImportSource,
   shouldImportSettings: boolean,
 ): Promise<ImportReport> {
-  const countRecords = () => sum(Object.values(countUserRecords(context)));
-  const countBefore = countRecords();
-  const { cards, missingImageCount } = selectNewCards(context, source);
-  let counts: Pick<ImportReport, 'overlapCount' | 'addedCount'>;
-  try {
-    for (const { imageUri } of cards)
-      await context.files.copyFile(`${source.imageDirectory}/${imageUri}`, getImagePath(imageUri));
-    counts = commitChanges(context, () => ({
-      overlapCount: mergeRecords(context, source, cards, shouldImportSettings),
-      addedCount: countRecords() - countBefore,
-    }));
-  } catch (error) {
-    cards.forEach(({ imageUri }) => context.files.deleteFile(getImagePath(imageUri)));
-    throw error;
-  }
+  const settings = shouldImportSettings ? source.document.entities.settings.at(0) : undefined;
+  const report = await commitImport(context, source, settings);
   discardImportFiles(context);
   // Permission does not travel with the settings, so a new phone has to ask for it.
-  if (readSettings(context).healthLinked) await attemptAsync(() => linkHealth(context));
-  const fileRecordCount = sum(Object.values(countFileRecords(source)));
-  const existingCount = Math.max(
-    0,
-    fileRecordCount - counts.addedCount - counts.overlapCount - missingImageCount,
-  );
-  return { ...counts, existingCount, missingImageCount };
+  if (settings?.healthLinked) await attemptAsync(() => linkHealth(context));
+  return report;
 }

@@ -28,8 +28,10 @@ export function parseExportDocument(bytes: Uint8Array): ExportDocument {
   );
   if (syntaxError) throw new ImportError({ code: 'damaged' });
 
+  const isExport = exportHeaderSchema.pick({ application: true }).safeParse(json).success;
+  if (!isExport) throw new ImportError({ code: 'foreign' });
   const header = exportHeaderSchema.safeParse(json);
-  if (!header.success) throw new ImportError({ code: 'foreign' });
+  if (!header.success) throw new ImportError({ code: 'damaged' });
   if (header.data.formatVersion > FORMAT_VERSION) throw new ImportError({ code: 'newerVersion' });
 
   const document = exportDocumentSchema.safeParse(json);

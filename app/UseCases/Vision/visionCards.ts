@@ -13,6 +13,10 @@ export function listVisionCards(context: AppContext): VisionCard[] {
   return visionCardRepository.listAll(context.database);
 }
 
+export function getNextCardOrder(context: AppContext): number {
+  return (listVisionCards(context).at(-1)?.order ?? -1) + 1;
+}
+
 /** Returns null when the image file is missing. */
 export function findImageUri({ files }: AppContext, imageName: string): string | null {
   const path = getImagePath(imageName);
@@ -26,12 +30,7 @@ export async function addVisionCard(context: AppContext): Promise<VisionCard | n
   try {
     if (!(await context.fileExchange.pickImage(getImagePath(imageUri), MAX_IMAGE_SIDE_PX)))
       return null;
-    const card = {
-      id,
-      imageUri,
-      caption: '',
-      order: (listVisionCards(context).at(-1)?.order ?? -1) + 1,
-    };
+    const card = { id, imageUri, caption: '', order: getNextCardOrder(context) };
     commitChanges(context, () => visionCardRepository.save(context.database, card));
     return card;
   } catch (error) {
