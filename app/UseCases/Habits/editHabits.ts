@@ -12,8 +12,10 @@ import { type Block, type BlockStatus, isOpen, toStatusFields } from '@Domain/Pl
 import {
   countDaysBetween,
   type DateRange,
+  getEnclosingRange,
   getSingleDateRange,
   type LocalDate,
+  shiftDate,
 } from '@Domain/Time/localDate';
 import { type AppContext, commitChanges } from '@UseCases/context';
 import { getNowTimestamp, getToday, getUpcomingRange } from '@UseCases/Day/currentDay';
@@ -67,11 +69,15 @@ export function setHabitArchived(context: AppContext, habit: Habit, archived: bo
   return commitHabit(context, { ...habit, archived });
 }
 
-/** Deletes the habit with its logs and blocks. The stored scores of past days stay. */
+/** Deletes the habit with its logs and blocks, and recalculates every score that counted it. */
 export function deleteHabit(context: AppContext, habit: Habit): void {
+  const range = getEnclosingRange([
+    ...habit.schedules.map(({ startDate }) => shiftDate(startDate, -CORRECTION_DAY_COUNT)),
+    getUpcomingRange(context).lastDate,
+  ]);
   commitChanges(context, () => {
     habitRepository.deleteById(context.database, habit.id);
-    recalculateScores(context, getUpcomingRange(context));
+    recalculateScores(context, range);
   });
 }
 
