@@ -36,8 +36,14 @@ export function deleteExperiment(context: AppContext, { id }: Experiment): void 
 }
 
 export function completeEndedExperiments(context: AppContext): void {
-  experimentRepository
-    .listAll(context.database)
-    .filter((experiment) => experiment.status === 'running' && hasPeriodEnded(context, experiment))
-    .forEach((experiment) => saveExperiment(context, { ...experiment, status: 'done' }));
+  const { database } = context;
+  const endedExperiments = experimentRepository
+    .listAll(database)
+    .filter((experiment) => experiment.status === 'running' && hasPeriodEnded(context, experiment));
+  if (endedExperiments.length === 0) return;
+  commitChanges(context, () =>
+    endedExperiments.forEach((experiment) =>
+      experimentRepository.save(database, { ...experiment, status: 'done' }),
+    ),
+  );
 }
