@@ -152,6 +152,12 @@ export function getWorkKey({ taskId, titleKey }: Block): string | null {
   return taskId ?? (titleKey === 'deepWork' ? titleKey : null);
 }
 
+export function hasLaterWork(block: Block, blocks: Block[]): boolean {
+  return blocks.some(
+    (other) => getWorkKey(other) === getWorkKey(block) && other.start > block.start,
+  );
+}
+
 /** Work that ended unticked and has not been planned again. */
 export function isMissed(block: Block, nowMs: number): boolean {
   return getWorkKey(block) !== null && isOpen(block) && !block.replanned && hasEnded(block, nowMs);

@@ -1,8 +1,9 @@
 import { blockRepository } from '@Database/Repositories/blockRepository';
 import { taskRepository } from '@Database/Repositories/taskRepository';
-import { type Block, getDurationMin } from '@Domain/Plan/block';
+import { type Block, getDurationMin, hasLaterWork } from '@Domain/Plan/block';
 import { type DaySchedule, type Obstacle, placeBlock } from '@Domain/Plan/placeBlock';
 import { countRemainingMin, trimSurplusBlocks } from '@Domain/Tasks/taskMinutes';
+import { getSingleDateRange, type LocalDate } from '@Domain/Time/localDate';
 import type { AppContext } from '@UseCases/context';
 import { getNowTimestamp } from '@UseCases/Day/currentDay';
 import { recalculateScoresOf } from '@UseCases/Scores/recalculateScores';
@@ -40,6 +41,14 @@ export function syncTaskCompletion(context: AppContext, taskId: string, canReope
   taskRepository.save(context.database, { ...task, completedAt });
 }
 
+/** A missed block whose replacement is gone counts as missed again. */
+function clearStaleReplannedFlags({ database }: AppContext, date: LocalDate): void {
+  const blocks = blockRepository.listInRange(database, getSingleDateRange(date));
+  blocks
+    .filter((block) => block.replanned && !hasLaterWork(block, blocks))
+    .forEach((block) => blockRepository.save(database, { ...block, replanned: false }));
+}
+
 /** Replaces `before` with `after`, and updates the task completion and the scores that depend on them. */
 export function replaceBlocks(context: AppContext, before: Block[], after: Block[]): void {
   const isUnchanged = (first: Block, second: Block) =>
@@ -48,6 +57,7 @@ export function replaceBlocks(context: AppContext, before: Block[], after: Block
   const added = differenceWith(after, before, isUnchanged);
   removed.forEach(({ id }) => blockRepository.deleteById(context.database, id));
   added.forEach((block) => blockRepository.save(context.database, block));
+  uniq(removed.map(({ date }) => date)).forEach((date) => clearStaleReplannedFlags(context, date));
 
   const changed = [...removed, ...added];
   for (const taskId of listTaskIds(changed.filter(({ done }) => done))) {

@@ -10,6 +10,7 @@ import { syncHealth } from '@UseCases/Health/syncHealth';
 import { rebuildDay } from '@UseCases/Plan/rebuildDay';
 import { setBlockStatus } from '@UseCases/Plan/setBlockStatus';
 import { replaceEntitlement } from '@UseCases/Premium/entitlementCache';
+import { range } from 'es-toolkit';
 
 import { createTestContext, type TestContext, TODAY } from '../../support/createTestContext';
 import {
@@ -130,4 +131,16 @@ test('a run that changes nothing is not announced', async () => {
   runAutopilotAt(context, '08:00');
 
   expect(findAnnouncedRun(context)).toBeNull();
+});
+
+test('an Integrity of exactly 50 triggers nothing', async () => {
+  const context = await createAutopilotContext();
+  range(10, 18).forEach((hour) => addBlock(context, 'Call', `${hour}:00-${hour}:30`));
+
+  // Seven of eight blocks (35) and the caffeine budget (5) make half of the 80 points that are due.
+  readBlocks(context)
+    .slice(1)
+    .forEach((block) => setBlockStatus(context, block, 'done'));
+
+  expect(runAutopilotAt(context, '14:00')).toEqual([]);
 });

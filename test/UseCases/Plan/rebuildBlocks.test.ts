@@ -164,3 +164,12 @@ test('a rebuild whose last write fails stores no block', async () => {
   expect(() => rebuildDay(context)).toThrow('disk full');
   expect(readBlocks(context)).toEqual([]);
 });
+
+test('lunch is shortened to 30 minutes when meetings leave no more', async () => {
+  const context = await createTestContext();
+  await addMeetings(context, '11:00-13:00', '13:30-15:00');
+
+  rebuildDay(context);
+
+  expect(listTimeRanges(context, 'Lunch')).toEqual(['13:00-13:30']);
+});

@@ -1,8 +1,9 @@
 import { readTimeline } from '@UseCases/Plan/readTimeline';
 import { rebuildDay } from '@UseCases/Plan/rebuildDay';
 import { setBlockStatus } from '@UseCases/Plan/setBlockStatus';
+import { postponeTask } from '@UseCases/Tasks/editTasks';
 
-import { createTestContext, TODAY } from '../../support/createTestContext';
+import { createTestContext, TODAY, TOMORROW } from '../../support/createTestContext';
 import {
   addTask,
   getBlock,
@@ -76,4 +77,13 @@ test('a running block keeps its time', async () => {
   rebuildDay(context);
 
   expect(listTimeRanges(context, 'Lunch')).toEqual(['12:30-13:15']);
+});
+
+test('a missed block counts as missed again when its replacement is removed', async () => {
+  const { context, task } = await missTask('14:00');
+  rebuildDay(context);
+
+  postponeTask(context, task, TOMORROW);
+
+  expect(getBlock(context, 'Report').replanned).toBe(false);
 });

@@ -127,3 +127,15 @@ test('a deleted task is restored with its blocks', async () => {
 
   expect(readBlocks(context)).toEqual(before);
 });
+
+test.each([TODAY, TOMORROW])(
+  'a task skipped today returns only tomorrow: %s has one block',
+  async (date) => {
+    const { context } = await planTask();
+    setBlockStatus(context, getBlock(context, 'Report'), 'skipped');
+
+    rebuildDay(context, date);
+
+    expect(sumPlannedMin(context, 'Report', date)).toBe(30);
+  },
+);

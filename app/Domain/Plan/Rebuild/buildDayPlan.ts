@@ -1,4 +1,11 @@
-import { type Block, getWorkKey, hasEnded, isMissed, isOpen } from '@Domain/Plan/block';
+import {
+  type Block,
+  getWorkKey,
+  hasEnded,
+  hasLaterWork,
+  isMissed,
+  isOpen,
+} from '@Domain/Plan/block';
 import type { RebuildSummary, UnplacedTask } from '@Domain/Plan/dayPlan';
 import { groupBy, sortBy, uniqBy } from 'es-toolkit';
 
@@ -38,15 +45,9 @@ function createPlacedBlocks(day: PlanningDay, starts: Map<Candidate, number>): B
 }
 
 function markIfReplanned(day: PlanningDay, block: Block, placedBlocks: Block[]): Block {
-  const workKey = getWorkKey(block);
-  if (workKey === null || !isOpen(block) || !hasEnded(block, day.nowMs)) return block;
+  if (getWorkKey(block) === null || !isOpen(block) || !hasEnded(block, day.nowMs)) return block;
   const successors = block.replanned ? [...placedBlocks, ...day.fixedBlocks] : placedBlocks;
-  return {
-    ...block,
-    replanned: successors.some(
-      (other) => getWorkKey(other) === workKey && other.start > block.start,
-    ),
-  };
+  return { ...block, replanned: hasLaterWork(block, successors) };
 }
 
 /** Collects what the day needs, solves for the best times and turns them into blocks. */
