@@ -18,6 +18,10 @@ export function listEditableHabits(context: AppContext): Habit[] {
   return listActiveHabits(context).slice(0, readFeatureAccess(context).maxActiveHabitCount);
 }
 
+export function listReadOnlyHabits(context: AppContext): Habit[] {
+  return listActiveHabits(context).slice(readFeatureAccess(context).maxActiveHabitCount);
+}
+
 export function canActivateHabit(context: AppContext): boolean {
   return listActiveHabits(context).length < readFeatureAccess(context).maxActiveHabitCount;
 }

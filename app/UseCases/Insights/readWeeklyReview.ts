@@ -6,20 +6,24 @@ import { getSleepMin } from '@Domain/Scores/recovery';
 import { getWeekRange, type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import type { AppContext } from '@UseCases/context';
 import { getToday } from '@UseCases/Day/currentDay';
+import { listReadOnlyHabits } from '@UseCases/Habits/habitAccess';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
+import { differenceBy } from 'es-toolkit';
 
 /** Summarises the week that contains `date`, counting no day after `lastCountedDate`. */
-function readWeek(
-  { database, device }: AppContext,
-  date: LocalDate,
-  lastCountedDate: LocalDate,
-): WeekSummary {
+function readWeek(context: AppContext, date: LocalDate, lastCountedDate: LocalDate): WeekSummary {
+  const { database, device } = context;
   const range = getWeekRange(date, device.getRegionalPreferences().firstWeekday);
+  const habitLogs = habitLogRepository.listInRange(database, range);
+  // A read-only habit cannot be ticked, so it counts only in the weeks in which it has a log.
+  const uncountedHabits = listReadOnlyHabits(context).filter(
+    ({ id }) => !habitLogs.some(({ habitId }) => habitId === id),
+  );
   const records = {
     range,
     scores: dailyScoreRepository.listInRange(database, range),
-    habits: habitRepository.listAll(database),
-    habitLogs: habitLogRepository.listInRange(database, range),
+    habits: differenceBy(habitRepository.listAll(database), uncountedHabits, ({ id }) => id),
+    habitLogs,
   };
   return summarizeWeek(records, lastCountedDate);
 }
