@@ -12,6 +12,7 @@ import { MINUTE_MS } from '@Domain/Time/units';
 import { runAutopilot } from '@UseCases/Autopilot/runAutopilot';
 import { logMood } from '@UseCases/CheckIn/logMood';
 import { saveCheckIn } from '@UseCases/CheckIn/saveCheckIn';
+import { IMAGE_DIRECTORY } from '@UseCases/Data/filePaths';
 import { getToday } from '@UseCases/Day/currentDay';
 import { startExperiment } from '@UseCases/Experiments/editExperiments';
 import { endFocusSession, startFocusSession } from '@UseCases/Focus/controlSession';
@@ -25,9 +26,9 @@ import { logPulse } from '@UseCases/Pulse/pulseReadings';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
 import { addTasks } from '@UseCases/Tasks/editTasks';
 import { addVisionCard, setCardCaption } from '@UseCases/Vision/visionCards';
-import { mapValues, sortBy } from 'es-toolkit';
+import { mapValues, omit, sortBy } from 'es-toolkit';
 
-import type { TestContext } from './createTestContext';
+import { createTestContext, type TestContext, type TestOptions } from './createTestContext';
 
 export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 export const CHECK_IN_INPUT = { mood: 4, energy: 4, sleepQuality: 3, note: '', sleepMin: null };
@@ -48,10 +49,10 @@ export function readFixture(path: string): Uint8Array {
   return Uint8Array.from(readFileSync(join(__dirname, '../fixtures', path)));
 }
 
-/** Returns every table with its rows in a canonical order. */
-export function readSortedTables({ database }: TestContext) {
-  return mapValues(readAllTables(database), (rows: object[]) =>
-    sortBy(rows, [(row) => JSON.stringify(row)]),
+function readSortedTables({ database }: TestContext) {
+  type KeyFields = { id?: string | number; date?: string; habitId?: string | null };
+  return mapValues(readAllTables(database), (rows: KeyFields[]) =>
+    sortBy(rows, ['id', 'date', 'habitId']),
   );
 }
 
@@ -88,7 +89,7 @@ export async function addCard(context: TestContext, caption: string) {
 }
 
 /** Gives every table a record, through the use cases of one morning. */
-export async function populateEveryTable(context: TestContext): Promise<void> {
+async function populateEveryTable(context: TestContext): Promise<void> {
   const today = getToday(context);
   await purchasePremium(context, 'lifetime');
   updateSettings(context, { healthLinked: true, autopilot: true, waterGoalMl: 2500 });
@@ -107,4 +108,24 @@ export async function populateEveryTable(context: TestContext): Promise<void> {
   endFocusSession(context);
   startExperiment(context, { ...EXPERIMENT_FIELDS, start: today });
   await addCard(context, 'Hike the Carpathians');
+}
+
+export async function createPopulatedContext(options?: TestOptions): Promise<TestContext> {
+  const context = await createTestContext(options);
+  await populateEveryTable(context);
+  return context;
+}
+
+/** Returns every record and image. */
+export function readStoredData(context: TestContext) {
+  const { listPaths, getBytes } = context.files;
+  const images = listPaths(IMAGE_DIRECTORY).map(
+    (path) => [path, Buffer.from(getBytes(path)).toString('base64')] as const,
+  );
+  return { ...readSortedTables(context), images: Object.fromEntries(images) };
+}
+
+/** Returns what an import restores, which is everything but the entitlement. */
+export function readTransferableData(context: TestContext) {
+  return omit(readStoredData(context), ['entitlement']);
 }
