@@ -3,10 +3,11 @@ import { ToastHost } from '@Components/Toast';
 import { FONT_ASSETS } from '@Constants/typography';
 import { AppContextProvider } from '@Contexts/contexts';
 import { PreferencesProvider } from '@Contexts/PreferencesProvider';
+import { NewerDatabaseError } from '@Database/migrateDatabase';
 import { showErrorToast } from '@Hooks/useRunAction';
 import { Routes } from '@Routes/Routes';
 import { ErrorBoundary } from '@Screens/Recovery/ErrorBoundary';
-import { RecoveryScreen } from '@Screens/Recovery/RecoveryScreen';
+import { type RecoveryProblem, RecoveryScreen } from '@Screens/Recovery/RecoveryScreen';
 import type { Services } from '@Services/Services';
 import type { AppContext } from '@UseCases/context';
 import { startDayUpdates } from '@UseCases/Day/startDayUpdates';
@@ -39,25 +40,23 @@ function RunningApp({ context }: { context: AppContext }) {
 /** Needs a `SafeAreaProvider` above it. */
 export function App({ services, onReady }: AppProps) {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
-  const [context, setContext] = useState<AppContext | 'opening' | 'failed'>('opening');
+  const [context, setContext] = useState<AppContext | 'opening' | RecoveryProblem>('opening');
   const isLoading = context === 'opening' || (!areFontsLoaded && !fontError);
 
   useEffect(() => {
     if (context === 'opening')
-      openAppContext(services).then(setContext, () => setContext('failed'));
+      openAppContext(services).then(setContext, (error) =>
+        setContext(error instanceof NewerDatabaseError ? 'newerDatabase' : 'database'),
+      );
   }, [context, services]);
   useEffect(() => {
     if (!isLoading) onReady?.();
   }, [isLoading, onReady]);
 
   if (isLoading) return null;
-  if (context === 'failed')
+  if (typeof context === 'string')
     return (
-      <RecoveryScreen
-        services={services}
-        problem="database"
-        onRetry={() => setContext('opening')}
-      />
+      <RecoveryScreen services={services} problem={context} onRetry={() => setContext('opening')} />
     );
   return (
     <GestureHandlerRootView>

@@ -1,7 +1,7 @@
 import { registerBackgroundRefresh } from '@Services/Native/backgroundRefresh';
 import { createNativeServices } from '@Services/Native/createNativeServices';
 import { reloadOnTimeZoneChange } from '@Services/Native/reloadOnTimeZoneChange';
-import { refreshDay } from '@UseCases/Day/refreshDay';
+import { refreshInBackground } from '@UseCases/Day/refreshDay';
 import { openAppContext } from '@UseCases/openAppContext';
 import { registerRootComponent } from 'expo';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
@@ -14,7 +14,7 @@ const services = createNativeServices();
 
 void preventAutoHideAsync();
 reloadOnTimeZoneChange();
-registerBackgroundRefresh(async () => refreshDay(await openAppContext(services)));
+registerBackgroundRefresh(async () => refreshInBackground(await openAppContext(services)));
 registerRootComponent(() =>
   createElement(
     SafeAreaProvider,

@@ -6,7 +6,7 @@ import { format } from 'date-fns/format';
 import { createMMKV } from 'react-native-mmkv';
 
 import { createFakeServices, type FakeServices } from '../test/fakes/createFakeServices';
-import { openPreviewDatabase, persistImages } from './browserStorage';
+import { openPreviewStorage } from './browserStorage';
 import { createBrowserFileExchange } from './createBrowserFileExchange';
 import type { PreviewOptions } from './previewOptions';
 import { createSampleEvents } from './sampleData/sampleEvents';
@@ -82,7 +82,9 @@ async function writeInitialState(
 /** Without sample data, what the user enters survives a reload. Sample data lives in memory. */
 export async function createPreviewServices(options: PreviewOptions): Promise<Services> {
   const isPersistent = options.data === 'none';
-  const fakes = createFakeServices(await openPreviewDatabase(isPersistent), {
+  const storage = await openPreviewStorage(isPersistent ? 'user' : location.search, isPersistent);
+  const fakes = createFakeServices(storage.database, {
+    fileContents: storage.files,
     time: options.time ?? format(new Date(), "yyyy-MM-dd'T'HH:mm"),
     timeZone: options.timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
     // As long as a UUID, so that the sample data has its real size.
@@ -90,14 +92,15 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
   });
   window.fakes = fakes;
   configureFakes(fakes, options);
-  if (isPersistent) persistImages(fakes.files);
 
   const services: Services = {
     ...fakes,
     fileExchange: createBrowserFileExchange(fakes.files),
-    keyValueStorage: isPersistent ? createMMKV({ id: 'daycrest' }) : fakes.keyValueStorage,
+    keyValueStorage:
+      isPersistent || options.snapshot ? createMMKV({ id: 'daycrest' }) : fakes.keyValueStorage,
   };
-  await writeInitialState(services, fakes, options);
+  if (isPersistent || !storage.isRestored) await writeInitialState(services, fakes, options);
+  if (options.snapshot && !storage.isRestored) await storage.saveSnapshot();
   runInRealTime(fakes);
   fakes.files.state.isDiskFull = options.storage === 'full';
   if (options.storage === 'broken')

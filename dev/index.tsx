@@ -44,7 +44,7 @@ async function startPreview(): Promise<void> {
   const screenName = options.screen;
   if (screenName) navigationRef.addListener('ready', () => openScreen(screenName));
   document.documentElement.lang = options.language;
-  performance.mark('app-start');
+
   registerRootComponent(() => (
     <SafeAreaProvider>
       <SafeAreaInsetsContext value={options.insets ? PHONE_INSETS : NO_INSETS}>

@@ -15,6 +15,7 @@ const previewOptionsSchema = z.object({
   theme: z.enum(THEME_PREFERENCES).optional(),
   tier: z.enum(['free', 'premium']).default('free'),
   screen: z.string().optional(),
+  snapshot: z.stringbool().default(false),
   insets: z.stringbool().default(false),
   health: z
     .enum(['granted', 'denied', 'unavailable', 'partial', 'inBed', 'failing', 'slow'])

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { describeIssue } from '@Locales/describeIssue';
+import { useRef } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -42,6 +43,8 @@ export function useValidatedForm<Values extends FieldValues>(
   const { errors, isDirty, isSubmitted } = formState;
   const values = useWatch({ control }) as Values;
 
+  const isSubmitting = useRef(false);
+
   function setField(name: keyof Values, value: unknown) {
     setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, { shouldDirty: true });
     // A rule may report at another field than the one that changed.
@@ -59,7 +62,12 @@ export function useValidatedForm<Values extends FieldValues>(
     setValues: (changes) =>
       Object.entries(changes).forEach(([name, value]) => setField(name, value)),
     submitForm: async (onValid) => {
-      await handleSubmit((validValues) => onValid(validValues))();
+      // Validation is asynchronous, so a double tap would otherwise submit twice.
+      if (isSubmitting.current) return;
+      isSubmitting.current = true;
+      await handleSubmit((validValues) => onValid(validValues))().finally(() => {
+        isSubmitting.current = false;
+      });
     },
   };
 }

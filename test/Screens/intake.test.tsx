@@ -81,3 +81,12 @@ test('Undo restores a deleted entry', async () => {
 
   expect(readDayRecords(context).intakeLogs).toEqual([log]);
 });
+
+test('a double tap on Log it stores one log', async () => {
+  const context = await openCaffeineSheet();
+  const button = screen.getByLabelText('Log it');
+
+  await applyChange(() => [button, button].forEach((target) => fireEvent.press(target)));
+
+  expect(readDayRecords(context).intakeLogs).toHaveLength(1);
+});

@@ -52,6 +52,16 @@ export class PreviewApp {
     await this.press('OK');
   }
 
+  /** Adds a one-hour block from the Plan screen. */
+  async addBlock(title: string, startTime: string, typeLabel: string): Promise<void> {
+    await this.press(this.t('plan.addBlock'));
+    await this.fillField(this.t('common.title'), title);
+    await this.press(typeLabel, 'radio');
+    await this.pickValue(this.t('block.start'), startTime);
+    await this.press(this.t('common.save'));
+    await this.dismissToast();
+  }
+
   async dismissToast(): Promise<void> {
     const toast = this.page.getByRole('alert').getByRole('button').first();
     await toast.click();

@@ -29,15 +29,16 @@ export interface FakeServiceOptions {
   time: string;
   timeZone: string;
   idPrefix: string;
+  fileContents?: Map<string, Uint8Array>;
 }
 
 /** Every service as a controllable fake, around a real SQLite `database`. */
 export function createFakeServices(
   database: Database,
-  { time, timeZone, idPrefix }: FakeServiceOptions,
+  { time, timeZone, idPrefix, fileContents }: FakeServiceOptions,
 ) {
   const clock = createFakeClock(time, timeZone);
-  const { files, archiver } = createMemoryFiles();
+  const { files, archiver } = createMemoryFiles(fileContents);
   let idCount = 0;
   return {
     openDatabase: () => database,

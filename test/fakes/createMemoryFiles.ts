@@ -8,8 +8,7 @@ function toDataUri(bytes: Uint8Array): string {
 }
 
 /** A file system in memory, with an archiver that reads and writes real zip files. */
-export function createMemoryFiles() {
-  const contents = new Map<string, Uint8Array>();
+export function createMemoryFiles(contents = new Map<string, Uint8Array>()) {
   const state = { isDiskFull: false };
 
   function getBytes(path: string): Uint8Array {

@@ -1,7 +1,7 @@
 import { idSchema, localDateSchema } from '@Domain/Validation/fields';
 import * as z from 'zod';
 
-import { blockSchema } from './block';
+import { type Block, blockSchema, isMissed } from './block';
 import { routineSchema } from './routine';
 
 const unplacedTaskSchema = z.object({
@@ -30,6 +30,17 @@ export const dayPlanSchema = z.object({
   summary: rebuildSummarySchema.nullable(),
 });
 export type DayPlan = z.infer<typeof dayPlanSchema>;
+
+/** Counts the blocks that were missed since the rebuild that `summary` describes. */
+export function countNewlyMissed(
+  blocks: Block[],
+  summary: RebuildSummary | null,
+  nowMs: number,
+): number {
+  return blocks.filter(
+    (block) => isMissed(block, nowMs) && !summary?.missedBlockIds.includes(block.id),
+  ).length;
+}
 
 const planStateSchema = z.object({
   blocks: z.array(blockSchema),

@@ -1,5 +1,6 @@
 import { calculateIntakeTotals } from '@Domain/Intake/intakeTotals';
-import { isMissed, isOpen } from '@Domain/Plan/block';
+import { isOpen } from '@Domain/Plan/block';
+import { countNewlyMissed, type RebuildSummary } from '@Domain/Plan/dayPlan';
 import { isLateEvening, resolveClockTime } from '@Domain/Time/dayFrame';
 import { containsPoint, type Interval } from '@Domain/Time/interval';
 import { toDayMinute } from '@Domain/Time/timeZone';
@@ -35,6 +36,7 @@ export type SignalName =
 interface SignalInput {
   day: DayRecords;
   nowMs: number;
+  summary: RebuildSummary | null;
   peak: Interval;
   dip: Interval | null;
 }
@@ -44,7 +46,7 @@ function selectFirstMatch(rules: [SignalName, boolean][]): SignalName {
 }
 
 /** Picks Home's line: the first rule that applies, with warnings before tips. */
-export function selectSignal({ day, nowMs, peak, dip }: SignalInput): SignalName {
+export function selectSignal({ day, nowMs, summary, peak, dip }: SignalInput): SignalName {
   const { frame, goals, recovery, blocks, intakeLogs } = day;
   const nowMin = toDayMinute(frame, nowMs);
   const isWithinHourBefore = (minute: number) => nowMin >= minute - HOUR_MIN && nowMin < minute;
@@ -63,7 +65,7 @@ export function selectSignal({ day, nowMs, peak, dip }: SignalInput): SignalName
     ['overCap', hadRecentCaffeine && intake.isOverCap],
     ['lowHrv', isMorning && hasLowHrv(recovery)],
     ['shortSleep', isMorning && hasShortSleep(recovery)],
-    ['missedBlocks', isDaytime && blocks.some((block) => isMissed(block, nowMs))],
+    ['missedBlocks', isDaytime && countNewlyMissed(blocks, summary, nowMs) > 0],
     ['lowBattery', isDaytime && battery.currentValue < LOW_BATTERY_THRESHOLD],
     ['sleepTime', isNight],
     ['windDown', isLateEvening(frame, nowMin)],

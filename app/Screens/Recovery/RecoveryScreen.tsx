@@ -14,9 +14,11 @@ import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
+export type RecoveryProblem = 'database' | 'newerDatabase' | 'crash';
+
 interface RecoveryScreenProps {
   services: Services;
-  problem: 'database' | 'crash';
+  problem: RecoveryProblem;
   /** Defaults to the device's language. */
   language?: string;
   onRetry: () => void;

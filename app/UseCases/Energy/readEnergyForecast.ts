@@ -7,7 +7,8 @@ import { calculatePeakHeight, listLevelPoints } from '@Domain/Energy/energyLevel
 import type { EnergyInput, EnergyRating, RatedDay } from '@Domain/Energy/predictEnergy';
 import { BASE_WITHOUT_HEALTH } from '@Domain/Scores/bodyBattery';
 import { getSleepMin } from '@Domain/Scores/recovery';
-import { type DayFrame, getWakingInterval, resolveClockTime } from '@Domain/Time/dayFrame';
+import { parseClockTime } from '@Domain/Time/clockTime';
+import { type DayFrame, getWakingInterval } from '@Domain/Time/dayFrame';
 import { getTrailingRange, indexByDate, listDates, type LocalDate } from '@Domain/Time/localDate';
 import { toDayMinute } from '@Domain/Time/timeZone';
 import { HOUR_MIN } from '@Domain/Time/units';
@@ -37,7 +38,7 @@ function readEnergyInput(context: AppContext, frame: DayFrame): EnergyInput {
     const health = getHealth(date).at(0) ?? null;
     return {
       night: {
-        wakeHour: health?.wakeTime ? resolveClockTime(frame, health.wakeTime) / HOUR_MIN : null,
+        wakeHour: health?.wakeTime ? parseClockTime(health.wakeTime) / HOUR_MIN : null,
         sleepMin: getSleepMin({ health, checkIn: getCheckIns(date).at(0) ?? null }),
       },
       ratings: [

@@ -18,8 +18,13 @@ export function listEditableHabits(context: AppContext): Habit[] {
   return listActiveHabits(context).slice(0, readFeatureAccess(context).maxActiveHabitCount);
 }
 
-export function listReadOnlyHabits(context: AppContext): Habit[] {
-  return listActiveHabits(context).slice(readFeatureAccess(context).maxActiveHabitCount);
+export function listReadOnlyHabits(
+  context: AppContext,
+  habits = habitRepository.listAll(context.database),
+): Habit[] {
+  return habits
+    .filter(({ archived }) => !archived)
+    .slice(readFeatureAccess(context).maxActiveHabitCount);
 }
 
 export function canActivateHabit(context: AppContext): boolean {

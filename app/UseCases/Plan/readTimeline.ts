@@ -6,6 +6,7 @@ import {
   isOpen,
   toMinuteInterval,
 } from '@Domain/Plan/block';
+import { countNewlyMissed } from '@Domain/Plan/dayPlan';
 import { findCollidingEvent } from '@Domain/Plan/placeBlock';
 import { isFixed } from '@Domain/Plan/Rebuild/planningDay';
 import { hasOverlap } from '@Domain/Time/interval';
@@ -53,10 +54,7 @@ export function readTimeline(context: AppContext, date: LocalDate) {
     ),
     blockCount: countedBlocks.length,
     doneCount: countedBlocks.filter(({ done }) => done).length,
-    /** The blocks that were missed since the last rebuild. */
-    missedCount: views.filter(
-      ({ block, isMissed }) => isMissed && !summary?.missedBlockIds.includes(block.id),
-    ).length,
+    missedCount: countNewlyMissed(blocks, summary, nowMs),
     /** The blocks under a calendar event that a rebuild can move. */
     collisionCount: blocks.filter(
       (block) => !isFixed(block, nowMs) && findCollidingEvent(block, events),

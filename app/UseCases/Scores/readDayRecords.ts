@@ -7,6 +7,7 @@ import { habitRepository } from '@Database/Repositories/habitRepository';
 import { healthDailyRepository } from '@Database/Repositories/healthDailyRepository';
 import { intakeLogRepository } from '@Database/Repositories/intakeLogRepository';
 import { routineRepository } from '@Database/Repositories/routineRepository';
+import { CORRECTION_DAY_COUNT, type Habit } from '@Domain/Habits/habit';
 import { BASELINE_DAY_COUNT, calculateHrvMedian } from '@Domain/Health/healthDaily';
 import { addOccurrences } from '@Domain/Plan/routine';
 import { type DayRecords, getCurrentGoals, pickGoals } from '@Domain/Scores/dayRecords';
@@ -21,6 +22,7 @@ import {
 } from '@Domain/Time/localDate';
 import type { AppContext } from '@UseCases/context';
 import { getToday } from '@UseCases/Day/currentDay';
+import { listReadOnlyHabits } from '@UseCases/Habits/habitAccess';
 import { readSettings } from '@UseCases/Settings/readSettings';
 
 /** Reads each table once, however long `range` is. */
@@ -30,6 +32,8 @@ export function listDayRecords(context: AppContext, range: DateRange): DayRecord
   const today = getToday(context);
   const routines = routineRepository.listAll(database);
   const habits = habitRepository.listAll(database);
+  const readOnlyHabits = listReadOnlyHabits(context, habits);
+  const firstCorrectableDate = shiftDate(today, -CORRECTION_DAY_COUNT);
   const healthRange = { ...range, firstDate: shiftDate(range.firstDate, -BASELINE_DAY_COUNT) };
   const healthDates = listDates(healthRange);
   const getHealth = indexByDate(healthDailyRepository.listInRange(database, healthRange));
@@ -39,6 +43,15 @@ export function listDayRecords(context: AppContext, range: DateRange): DayRecord
   const getIntakeLogs = indexByDate(intakeLogRepository.listInRange(database, range));
   const getFocusSessions = indexByDate(focusSessionRepository.listInRange(database, range));
   const getHabitLogs = indexByDate(habitLogRepository.listInRange(database, range));
+
+  // A read-only habit cannot be ticked, so on the days that are still open it counts only if logged.
+  function listCountedHabits(date: LocalDate): Habit[] {
+    if (date < firstCorrectableDate) return habits;
+    const loggedIds = getHabitLogs(date).map(({ habitId }) => habitId);
+    return habits.filter(
+      (habit) => !readOnlyHabits.includes(habit) || loggedIds.includes(habit.id),
+    );
+  }
 
   return healthDates.slice(BASELINE_DAY_COUNT).map((date, index) => {
     const frame = createDayFrame(date, settings, clock.getTimeZone());
@@ -57,7 +70,7 @@ export function listDayRecords(context: AppContext, range: DateRange): DayRecord
       hasPlan: getBlocks(date).length > 0,
       intakeLogs: getIntakeLogs(date),
       focusSessions: getFocusSessions(date),
-      habits,
+      habits: listCountedHabits(date),
       habitLogs: getHabitLogs(date),
     };
   });

@@ -1,6 +1,7 @@
 import { moodLogRepository } from '@Database/Repositories/moodLogRepository';
 import { calculateIntakeTotals } from '@Domain/Intake/intakeTotals';
-import { hasEnded, isMissed, isOpen } from '@Domain/Plan/block';
+import { hasEnded, isOpen } from '@Domain/Plan/block';
+import { countNewlyMissed } from '@Domain/Plan/dayPlan';
 import { calculateBodyBattery } from '@Domain/Scores/bodyBattery';
 import type { DayRecords } from '@Domain/Scores/dayRecords';
 import { calculateIntegrity, countsAsPlanned, sumFocusMin } from '@Domain/Scores/integrity';
@@ -13,6 +14,7 @@ import type { AppContext } from '@UseCases/context';
 import { getNowMin } from '@UseCases/Day/currentDay';
 import { readEnergyForecast } from '@UseCases/Energy/readEnergyForecast';
 import { describeBlocks } from '@UseCases/Plan/describeBlocks';
+import { readDayPlan } from '@UseCases/Plan/readSchedule';
 import { listPulseReadings } from '@UseCases/Pulse/pulseReadings';
 import { sortBy } from 'es-toolkit';
 
@@ -47,20 +49,20 @@ export function readTodayOverview(context: AppContext) {
   const { frame, blocks, recovery, goals } = day;
   const nowMin = getNowMin(context);
   const forecast = readEnergyForecast(context, frame.date);
-  const missedCount = blocks.filter((block) => isMissed(block, nowMs)).length;
+  const { summary } = readDayPlan(context, frame.date);
   return {
     frame,
     nowMin,
     goals,
     recovery,
     forecast,
-    missedCount,
+    missedCount: countNewlyMissed(blocks, summary, nowMs),
     hasPlan: day.hasPlan,
     battery: calculateBodyBattery(recovery, blocks, floorToStep(nowMs, MINUTE_MS)),
     integrity: calculateIntegrity(day),
     focusMin: sumFocusMin(day),
     intake: calculateIntakeTotals(day.intakeLogs, goals, frame),
-    signal: selectSignal({ day, nowMs, ...forecast.curve }),
+    signal: selectSignal({ day, nowMs, summary, ...forecast.curve }),
     latestMood: readLatestMood(context, day),
     latestBpm: listPulseReadings(context, 1).at(0)?.bpm ?? null,
     phase: getDayPhase(day, nowMin),

@@ -23,7 +23,7 @@ const NO_WATER = { intakeLogs: [] };
 
 function selectSignalAt(time: string, records: Records = {}, peak = PEAK): SignalName {
   const day = createDayRecords({ intakeLogs: [WATER_GOAL_LOG], ...records });
-  return selectSignal({ day, nowMs: getInstantMs(time), peak, dip: DIP });
+  return selectSignal({ day, nowMs: getInstantMs(time), summary: null, peak, dip: DIP });
 }
 
 test.each<[SignalName, string, string, Records]>([

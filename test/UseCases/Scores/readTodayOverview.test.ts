@@ -1,8 +1,14 @@
 import type { Block } from '@Domain/Plan/block';
+import { TASK_DEFAULTS } from '@Domain/Tasks/task';
 import { logMood } from '@UseCases/CheckIn/logMood';
 import { saveCheckIn } from '@UseCases/CheckIn/saveCheckIn';
+import { addHabit } from '@UseCases/Habits/editHabits';
+import { syncHealth } from '@UseCases/Health/syncHealth';
 import { rebuildDay } from '@UseCases/Plan/rebuildDay';
+import { replaceEntitlement } from '@UseCases/Premium/entitlementCache';
 import { readTodayOverview } from '@UseCases/Scores/readTodayOverview';
+import { updateSettings } from '@UseCases/Settings/updateSettings';
+import { addTasks } from '@UseCases/Tasks/editTasks';
 
 import { createTestContext, TODAY } from '../../support/createTestContext';
 import { CHECK_IN, createBlock, setClock, storeBlocks } from '../../support/dayFixtures';
@@ -71,4 +77,40 @@ test('a rating of energy alone keeps the latest mood', async () => {
   logMood(context, { mood: null, energy: 2 });
 
   expect(readTodayOverview(context).latestMood).toBe(4);
+});
+
+test('a missed block that a rebuild found no room for no longer asks for a re-plan', async () => {
+  const context = await createTestContext();
+  addTasks(context, [{ ...TASK_DEFAULTS, title: 'Report' }]);
+  rebuildDay(context);
+  context.clock.setLocalTime(`${TODAY}T19:00`);
+
+  rebuildDay(context);
+
+  expect(readTodayOverview(context).missedCount).toBe(0);
+});
+
+test('a read-only habit is not due for Integrity after premium lapses', async () => {
+  const context = await createTestContext({ isPremium: true });
+  for (const name of ['A', 'B', 'C', 'D'])
+    addHabit(context, { name, weekdays: [2], window: 'morning', durationMin: 15 });
+
+  replaceEntitlement(context, { kind: 'none', expiresAt: null });
+
+  expect(readTodayOverview(context).integrity.parts).toContainEqual(
+    expect.objectContaining({ name: 'habits', target: 3 }),
+  );
+});
+
+test('waking just before the day starts gives the same peak as waking at its start', async () => {
+  const context = await createTestContext({
+    time: `${TODAY}T12:00`,
+    settings: { wakeTime: '11:00', sleepTime: '03:00', healthLinked: true },
+  });
+  await syncHealth(context);
+  const expectedPeak = readTodayOverview(context).forecast.curve.peak;
+
+  updateSettings(context, { sleepTime: '03:02' });
+
+  expect(readTodayOverview(context).forecast.curve.peak).toEqual(expectedPeak);
 });
