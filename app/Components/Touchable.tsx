@@ -16,7 +16,7 @@ export function Touchable({ style, ...props }: TouchableProps) {
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [pressed && styles.pressed, style, props.disabled && styles.disabled]}
     />
   );
 }

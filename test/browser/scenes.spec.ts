@@ -6,7 +6,7 @@ import { openScene } from './scenes/scene';
 
 /** A score's name next to a number, or a pulse. */
 const SCORE_PATTERN =
-  /(Body Battery|Integrity)( · Average)?\s\d|\d\s(Body Battery|Integrity|bpm|beats per minute)/;
+  /(Body Battery|Integrity)( · Average)?\s\d|^\d+\s(Body Battery|Integrity|bpm|beats per minute)/m;
 
 async function listAxeViolations(page: Page) {
   await page.evaluate(axe.source);

@@ -121,7 +121,7 @@ export const BlockTile = memo(function BlockTile({
           // A long press starts a drag, so its release must not count as a tap.
           onLongPress={noop}
           delayLongPress={LONG_PRESS_MS}
-          style={styles.content}
+          style={[styles.content, isLifted && styles.opaque]}
         >
           <BlockTileContent
             view={view}
@@ -154,6 +154,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
     overflow: 'hidden',
   },
+  opaque: { opacity: 1 },
   content: { flex: 1, alignSelf: 'stretch' },
   grip: {
     position: 'absolute',

@@ -14,9 +14,9 @@ import { getNowMin } from '@UseCases/Day/currentDay';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
 import type { BusyTime, Timeline } from '@UseCases/Plan/readTimeline';
 import { moveBlock } from '@UseCases/Plan/saveBlock';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
@@ -47,6 +47,7 @@ export function TimelineView({ timeline, isToday }: { timeline: Timeline; isToda
   const nowMin = useQuery(getNowMin);
   const coveredHeight = useBottomClearance();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const touchY = useRef(0);
   const [isLaidOut, setIsLaidOut] = useState(false);
 
   const { views, busyTimes } = timeline;
@@ -87,12 +88,9 @@ export function TimelineView({ timeline, isToday }: { timeline: Timeline; isToda
     if (isLaidOut) scrollToOpening();
   }, [date, isLaidOut]);
 
-  function addBlockAt({ nativeEvent }: GestureResponderEvent) {
+  function addBlockAtTouch() {
     openSheet(
-      <BlockSheet
-        date={date}
-        tappedMin={floorToStep(toMinute(scale, nativeEvent.locationY), SLOT_MIN)}
-      />,
+      <BlockSheet date={date} tappedMin={floorToStep(toMinute(scale, touchY.current), SLOT_MIN)} />,
     );
   }
 
@@ -108,11 +106,15 @@ export function TimelineView({ timeline, isToday }: { timeline: Timeline; isToda
         <TimelineGrid date={date} scale={scale} nowMin={isToday ? nowMin : null} />
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.blocks}>
-            <View
+            <Pressable
               testID="timeline-gaps"
+              accessible={false}
+              tabIndex={-1}
               style={StyleSheet.absoluteFill}
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={addBlockAt}
+              onPressIn={({ nativeEvent }) => {
+                touchY.current = nativeEvent.locationY;
+              }}
+              onPress={addBlockAtTouch}
             />
             {busyTimes.map((busy, index) => (
               <BusyTile
