@@ -3,6 +3,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { mapValues } from 'es-toolkit';
 
 import type { Database } from './database';
+import { invalidateAllTables } from './readCache';
 import * as schema from './schema';
 import { createBulkInsert } from './statements';
 
@@ -34,5 +35,6 @@ export function insertMissingRows(database: Database, rowsByTable: Partial<Table
 }
 
 export function clearAllTables(database: Database): void {
+  invalidateAllTables(database);
   Object.values(TABLES).forEach((table) => database.delete(table).run());
 }

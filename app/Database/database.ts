@@ -2,6 +2,8 @@ import { sql } from 'drizzle-orm';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { attempt } from 'es-toolkit';
 
+import { invalidateAllTables } from './readCache';
+
 export type Database = BaseSQLiteDatabase<'sync', unknown>;
 
 /**
@@ -16,6 +18,7 @@ export function runTransaction<Result>(database: Database, write: () => Result):
     return result;
   } catch (error) {
     attempt(() => database.run(sql`rollback`));
+    invalidateAllTables(database);
     throw error;
   }
 }

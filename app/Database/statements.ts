@@ -1,9 +1,11 @@
 import type { DateRange } from '@Domain/Time/localDate';
 import { between, eq, getTableColumns, sql } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableConfig, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunk, mapValues, memoize } from 'es-toolkit';
 
 import type { Database } from './database';
+import { invalidateTable, readThroughCache } from './readCache';
+import * as schema from './schema';
 
 // Building a statement costs drizzle more than SQLite needs to run it, so each is built once per database.
 
@@ -27,7 +29,13 @@ export function createListQuery<Table extends SQLiteTable>(
       .orderBy(orderColumn, sql`rowid`)
       .prepare(),
   );
-  return (database: Database) => getStatement(database).all() as Row<Table>[];
+  return (database: Database) =>
+    readThroughCache(
+      database,
+      table,
+      `all by ${orderColumn.name}`,
+      () => getStatement(database).all() as Row<Table>[],
+    );
 }
 
 export function createRangeQuery<Table extends SQLiteTable & { date: SQLiteColumn }>(
@@ -43,7 +51,12 @@ export function createRangeQuery<Table extends SQLiteTable & { date: SQLiteColum
       .prepare(),
   );
   return (database: Database, range: DateRange) =>
-    getStatement(database).all({ ...range }) as Row<Table>[];
+    readThroughCache(
+      database,
+      table,
+      `${range.firstDate} to ${range.lastDate} by ${orderColumn.name}`,
+      () => getStatement(database).all({ ...range }) as Row<Table>[],
+    );
 }
 
 export function createFindQuery<Table extends SQLiteTable>(table: Table, keyColumn: SQLiteColumn) {
@@ -55,7 +68,12 @@ export function createFindQuery<Table extends SQLiteTable>(table: Table, keyColu
       .prepare(),
   );
   return (database: Database, key: string | number) =>
-    (getStatement(database).all({ key }).at(0) ?? null) as Row<Table> | null;
+    readThroughCache(
+      database,
+      table,
+      `${keyColumn.name} = ${key}`,
+      () => getStatement(database).all({ key }) as Row<Table>[],
+    ).at(0) ?? null;
 }
 
 export function createUpsert<Table extends SQLiteTable>(
@@ -76,6 +94,7 @@ export function createUpsert<Table extends SQLiteTable>(
       .prepare(),
   );
   return (database: Database, row: Row<Table>) => {
+    invalidateTable(database, table);
     getStatement(database).run(row);
   };
 }
@@ -100,6 +119,7 @@ export function createBulkInsert(table: SQLiteTable) {
     ),
   );
   return (database: Database, rows: Record<string, unknown>[]) => {
+    invalidateTable(database, table);
     const getStatement = getStatements(database);
     for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
       const valuesByIndex: Record<number, unknown> = {};
@@ -114,7 +134,14 @@ export function createBulkInsert(table: SQLiteTable) {
   };
 }
 
+function listReferencingTables(table: SQLiteTable): SQLiteTable[] {
+  return Object.values(schema).filter((other) =>
+    getTableConfig(other).foreignKeys.some((key) => key.reference().foreignTable === table),
+  );
+}
+
 export function createDelete(table: SQLiteTable, keyColumn: SQLiteColumn) {
+  const affectedTables = [table, ...listReferencingTables(table)];
   const getStatement = memoize((database: Database) =>
     database
       .delete(table)
@@ -122,6 +149,7 @@ export function createDelete(table: SQLiteTable, keyColumn: SQLiteColumn) {
       .prepare(),
   );
   return (database: Database, key: string) => {
+    affectedTables.forEach((affectedTable) => invalidateTable(database, affectedTable));
     getStatement(database).run({ key });
   };
 }

@@ -1,4 +1,5 @@
 import type { Database } from '@Database/database';
+import { invalidateTable } from '@Database/readCache';
 import { autopilotRuns } from '@Database/schema';
 import { createRangeQuery, createUpsert } from '@Database/statements';
 import { isNotNull } from 'drizzle-orm';
@@ -8,6 +9,7 @@ export const autopilotRunRepository = {
   save: createUpsert(autopilotRuns, autopilotRuns.id),
 
   clearEdits(database: Database) {
+    invalidateTable(database, autopilotRuns);
     database.update(autopilotRuns).set({ edit: null }).where(isNotNull(autopilotRuns.edit)).run();
   },
 };
