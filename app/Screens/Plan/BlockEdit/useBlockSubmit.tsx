@@ -25,11 +25,16 @@ export function useBlockSubmit(form: ValidatedForm<BlockInput>, block: Block | u
   const { announceEdit } = usePlanActions();
   const [refusal, setRefusal] = useState<{ values: BlockInput; message: string }>();
 
-  function chooseScope(title: string, applyScope: (scope: RoutineScope) => void) {
+  function chooseScope(
+    title: string,
+    variant: 'primary' | 'danger',
+    applyScope: (scope: RoutineScope) => void,
+  ) {
     const runWithScope = (scope: RoutineScope) => runAction(() => applyScope(scope));
     if (!block?.routineId) return runWithScope('day');
     const choices = (['day', 'future'] as const).map((scope) => ({
       label: t(`block.scopes.${scope}`),
+      variant,
       onPress: () => runWithScope(scope),
     }));
     openSheet(<ChoiceSheet title={title} message={t('block.scopeMessage')} choices={choices} />);
@@ -53,12 +58,12 @@ export function useBlockSubmit(form: ValidatedForm<BlockInput>, block: Block | u
         const changesWeekdays =
           block !== undefined && !isEqual(input.weekdays, toBlockInput(context, block).weekdays);
         if (changesWeekdays) return runAction(() => saveInput(input, 'future'));
-        return chooseScope(t('block.changeRoutine'), (scope) => saveInput(input, scope));
+        return chooseScope(t('block.changeRoutine'), 'primary', (scope) => saveInput(input, scope));
       }),
 
     removeBlock: () =>
       block &&
-      chooseScope(t('block.deleteRoutine'), (scope) => {
+      chooseScope(t('block.deleteRoutine'), 'danger', (scope) => {
         announceEdit(t('plan.toasts.deleted'), deleteBlock(context, block, scope));
         closeSheet();
       }),

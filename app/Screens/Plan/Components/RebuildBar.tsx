@@ -6,6 +6,7 @@ import { Caption, Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { COMPACT_FONT_SCALE, GAP, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
 import { useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
+import { useIsNarrow } from '@Hooks/useContentWidth';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery } from '@Hooks/useQuery';
 import type { Formatter } from '@Locales/createFormatter';
@@ -29,6 +30,7 @@ function describePlan(t: TFunction, { formatDuration }: Formatter, timeline: Tim
 
 function AlertButton({ label, actionLabel, onPress }: Action & { actionLabel?: string }) {
   const { tones } = useTheme();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       aria-label={joinDetails([label, actionLabel])}
@@ -39,12 +41,12 @@ function AlertButton({ label, actionLabel, onPress }: Action & { actionLabel?: s
       <Text preset="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={commonStyles.fill}>
         {label}
       </Text>
-      {actionLabel && (
+      {actionLabel && !isNarrow && (
         <Text preset="captionStrong" color="amber" isCompact>
           {actionLabel}
         </Text>
       )}
-      <Icon name="chevron-forward" size={16} color="amber" />
+      <Icon name={actionLabel && isNarrow ? 'sync' : 'chevron-forward'} size={16} color="amber" />
     </Touchable>
   );
 }
@@ -54,6 +56,7 @@ export function RebuildBar({ timeline }: { timeline: Timeline }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const openSheet = useOpenSheet();
+  const isNarrow = useIsNarrow();
   const { rebuildPlan } = usePlanActions();
   const { isPast, missedCount, collisionCount } = timeline;
   const { date } = timeline.schedule.frame;
@@ -69,7 +72,14 @@ export function RebuildBar({ timeline }: { timeline: Timeline }) {
         >
           {describePlan(t, formatter, timeline)}
         </Caption>
-        {!isPast && <Button isSmall icon="sync" label={t('plan.rebuild')} onPress={rebuildDate} />}
+        {!isPast && (
+          <Button
+            isSmall
+            icon={isNarrow ? undefined : 'sync'}
+            label={t('plan.rebuild')}
+            onPress={rebuildDate}
+          />
+        )}
       </Row>
       {!isPast && collisionCount + missedCount > 0 && (
         <AlertButton

@@ -1,10 +1,12 @@
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
+import { commonStyles } from '@Components/commonStyles';
 import { Notice } from '@Components/Notice';
 import { Sheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
+import { GAP } from '@Constants/layout';
 import { useCurrentSheet, useFormatter, useOpenSheet } from '@Contexts/contexts';
 import type { UnplacedTask } from '@Domain/Plan/dayPlan';
 import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
@@ -19,7 +21,7 @@ import { listUnplacedTasks, type UnplacedTaskView } from '@UseCases/Plan/readTim
 import { postponeTask } from '@UseCases/Tasks/editTasks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 const PAGE_SIZE = 12;
 
@@ -47,8 +49,8 @@ function UnplacedCard({
   }
 
   return (
-    <Card gap={8}>
-      <View>
+    <Card gap={8} style={styles.card}>
+      <View style={styles.description}>
         <Text preset="label">{task.title}</Text>
         <Caption>
           {joinDetails([
@@ -57,7 +59,7 @@ function UnplacedCard({
           ])}
         </Caption>
       </View>
-      <Row gap={8} wrap>
+      <Row gap={8} wrap style={commonStyles.shrink}>
         {!isOutsideWorkHours(reason) && !isPartlyPlaced && (
           <Button
             isSmall
@@ -119,3 +121,8 @@ export function UnplacedSheet({ date }: { date: LocalDate }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: GAP },
+  description: { flexGrow: 1, flexBasis: 120 },
+});

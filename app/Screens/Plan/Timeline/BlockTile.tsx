@@ -41,6 +41,7 @@ interface BlockTileProps {
   height: number;
   laneIndex: number;
   laneCount: number;
+  isNarrow: boolean;
   drag: SharedValue<BlockDrag | null>;
   isLifted: boolean;
   isRefused: boolean;
@@ -55,6 +56,7 @@ export const BlockTile = memo(function BlockTile({
   height,
   laneIndex,
   laneCount,
+  isNarrow,
   drag,
   isLifted,
   isRefused,
@@ -70,6 +72,8 @@ export const BlockTile = memo(function BlockTile({
   const title = getBlockViewTitle(t, view);
   const tone = tones[getBlockCategory(block).tone];
   const isFaded = block.skipped || block.replanned;
+  const offersSkip = view.isMissed && laneCount === 1;
+  const offersCheck = laneCount <= (isNarrow ? 1 : 2);
 
   const boxStyle = useAnimatedStyle(() => {
     const current = drag.get();
@@ -121,16 +125,18 @@ export const BlockTile = memo(function BlockTile({
           // A long press starts a drag, so its release must not count as a tap.
           onLongPress={noop}
           delayLongPress={LONG_PRESS_MS}
-          style={[styles.content, isLifted && styles.opaque]}
+          style={[StyleSheet.absoluteFill, isLifted && styles.opaque]}
         >
           <BlockTileContent
             view={view}
             interval={interval}
             height={height}
-            showsIcon={laneCount === 1}
+            isInLane={laneCount > 1}
+            isNarrow={isNarrow}
+            buttonCount={Number(offersSkip) + Number(offersCheck)}
           />
         </Touchable>
-        {view.isMissed && laneCount === 1 && (
+        {offersSkip && (
           <IconButton
             icon="play-skip-forward-outline"
             color="secondary"
@@ -138,7 +144,7 @@ export const BlockTile = memo(function BlockTile({
             onPress={() => onChangeStatus(block, 'skipped')}
           />
         )}
-        {laneCount < 3 && <BlockCheckButton view={view} onChangeStatus={onChangeStatus} />}
+        {offersCheck && <BlockCheckButton view={view} onChangeStatus={onChangeStatus} />}
         <View style={[styles.grip, commonStyles.inert, { backgroundColor: tone.fill }]} />
       </View>
     </Animated.View>
@@ -151,11 +157,11 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-start',
+    justifyContent: 'flex-end',
     borderRadius: RADIUS.tile,
     overflow: 'hidden',
   },
   opaque: { opacity: 1 },
-  content: { flex: 1, alignSelf: 'stretch' },
   grip: {
     position: 'absolute',
     bottom: 2,

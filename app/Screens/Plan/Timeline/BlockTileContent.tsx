@@ -4,6 +4,7 @@ import { Row } from '@Components/Stack';
 import { Tag } from '@Components/Tag';
 import { Caption, Text } from '@Components/Text';
 import { getBlockCategory } from '@Constants/categories';
+import { MIN_TOUCH_SIZE } from '@Constants/layout';
 import { useFormatter, useTheme } from '@Contexts/contexts';
 import { isOpen } from '@Domain/Plan/block';
 import { type Demand, DEMANDS } from '@Domain/Plan/demand';
@@ -16,7 +17,7 @@ import { StyleSheet, View } from 'react-native';
 
 // The tile heights from which there is room for more than the title and the time.
 const PADDED_HEIGHT = 52;
-const REASON_HEIGHT = 70;
+const DETAIL_HEIGHT = 70;
 const DUE_TAG_HEIGHT = 104;
 
 function DemandBars({ demand, color }: { demand: Demand; color: string }) {
@@ -44,10 +45,21 @@ interface BlockTileContentProps {
   view: BlockView;
   interval: Interval;
   height: number;
-  showsIcon: boolean;
+  /** The tile shares the timeline's width with another. */
+  isInLane: boolean;
+  isNarrow: boolean;
+  /** The number of buttons that cover the top right corner. */
+  buttonCount: number;
 }
 
-export function BlockTileContent({ view, interval, height, showsIcon }: BlockTileContentProps) {
+export function BlockTileContent({
+  view,
+  interval,
+  height,
+  isInLane,
+  isNarrow,
+  buttonCount,
+}: BlockTileContentProps) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const { formatInterval, formatMinute } = useFormatter();
@@ -55,59 +67,83 @@ export function BlockTileContent({ view, interval, height, showsIcon }: BlockTil
   const { icon, tone } = getBlockCategory(block);
   const state = describeBlockState(t, view);
   const isActive = isOpen(block) && !block.replanned;
+  const isWide = !isInLane && !isNarrow;
+  const isTall = height >= DETAIL_HEIGHT;
+  const hasDetails = isActive && isTall && !isInLane;
+  const besideButtons = [
+    styles.line,
+    { paddingRight: Math.max(0, buttonCount * MIN_TOUCH_SIZE - 10) },
+  ];
+
+  function describeTime(): string {
+    if (state) return joinDetails([isWide && formatMinute(interval.start), state]);
+    return isInLane ? formatMinute(interval.start) : formatInterval(interval);
+  }
+
   return (
-    <View style={[styles.content, height >= PADDED_HEIGHT && styles.padded]}>
-      {showsIcon && (
-        <View style={styles.icon}>
+    <View
+      style={[
+        styles.content,
+        isWide && styles.indented,
+        height >= PADDED_HEIGHT && styles.padded,
+        hasDetails && styles.wrapping,
+      ]}
+    >
+      {isWide && (
+        <View style={[styles.icon, { height: Math.min(height, PADDED_HEIGHT) }]}>
           <Icon name={icon} size={17} color={tone} />
         </View>
       )}
-      <View style={commonStyles.fill}>
+      <Text
+        preset={isInLane ? 'captionStrong' : 'label'}
+        color={isActive ? 'text' : 'secondary'}
+        isCompact
+        numberOfLines={isTall ? 2 : 1}
+        style={[besideButtons, block.done && commonStyles.struck]}
+      >
+        {getBlockViewTitle(t, view)}
+      </Text>
+      <Row gap={5} style={besideButtons}>
+        {!isWide && <Icon name={icon} size={12} color={tone} />}
         <Text
-          preset="label"
-          color={isActive ? 'text' : 'secondary'}
+          preset="small"
+          color={view.isMissed ? 'amber' : tone}
           isCompact
-          style={block.done && commonStyles.struck}
+          style={commonStyles.shrink}
         >
-          {getBlockViewTitle(t, view)}
+          {describeTime()}
         </Text>
-        <Row gap={6}>
-          <Text
-            preset="small"
-            color={view.isMissed ? 'amber' : tone}
-            isCompact
-            style={commonStyles.shrink}
-          >
-            {state ? joinDetails([formatMinute(interval.start), state]) : formatInterval(interval)}
-          </Text>
-          <DemandBars demand={block.demand} color={tones[tone].text} />
-          {block.locked && (
-            <Icon name={block.routineId ? 'repeat' : 'lock-closed'} size={12} color={tone} />
-          )}
+        {!state && !isInLane && <DemandBars demand={block.demand} color={tones[tone].text} />}
+        {block.locked && (
+          <Icon name={block.routineId ? 'repeat' : 'lock-closed'} size={12} color={tone} />
+        )}
+      </Row>
+      {hasDetails && height >= DUE_TAG_HEIGHT && dueDate && (
+        <Row style={styles.detail}>
+          <Tag
+            tone="amber"
+            label={t(dueDate < block.date ? 'tasks.groups.overdue' : 'block.due')}
+          />
         </Row>
-        {isActive && height >= REASON_HEIGHT && block.placementReason && (
-          <Caption preset="small" isCompact style={styles.detail}>
-            {t(`block.reasons.${block.placementReason}`)}
-          </Caption>
-        )}
-        {isActive && height >= DUE_TAG_HEIGHT && dueDate && (
-          <Row style={styles.detail}>
-            <Tag
-              tone="amber"
-              label={t(dueDate < block.date ? 'tasks.groups.overdue' : 'block.due')}
-            />
-          </Row>
-        )}
-      </View>
+      )}
+      {hasDetails && block.placementReason && (
+        <Caption preset="small" isCompact numberOfLines={2} style={styles.detail}>
+          {t(`block.reasons.${block.placementReason}`)}
+        </Caption>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', gap: 8, paddingLeft: 10, paddingTop: 3 },
-  padded: { paddingTop: 7 },
-  icon: { paddingTop: 9 },
-  detail: { marginTop: 5 },
+  content: { flex: 1, paddingLeft: 10, paddingRight: 6, paddingTop: 3 },
+  // A line that exceeds the tile's height wraps into a second column, which the tile clips.
+  wrapping: { flexWrap: 'wrap', columnGap: 20 },
+  indented: { paddingLeft: 35 },
+  padded: { paddingTop: 7, paddingBottom: 2 },
+  icon: { position: 'absolute', top: 0, left: 10, justifyContent: 'center' },
+  line: { width: '100%' },
+  detail: { width: '100%', marginTop: 5 },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 1.5 },
   bar: { width: 3, borderRadius: 1 },
 });

@@ -9,6 +9,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { getLaneStyle, type Lane } from './assignLanes';
 
+/** The tile height from which the title can take two lines. */
+const TWO_LINE_HEIGHT = 70;
+
 interface BusyTileProps {
   busy: BusyTime;
   lane: Lane;
@@ -20,7 +23,7 @@ interface BusyTileProps {
 export function BusyTile({ busy, lane, top, height }: BusyTileProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatInterval } = useFormatter();
+  const { formatInterval, formatMinute } = useFormatter();
   return (
     <View
       accessible
@@ -36,11 +39,11 @@ export function BusyTile({ busy, lane, top, height }: BusyTileProps) {
         </View>
       )}
       <View style={commonStyles.fill}>
-        <Caption preset="captionStrong" isCompact>
+        <Caption preset="captionStrong" isCompact numberOfLines={height >= TWO_LINE_HEIGHT ? 2 : 1}>
           {busy.title || t('plan.busy')}
         </Caption>
         <Caption preset="small" isCompact>
-          {formatInterval(busy)}
+          {lane.count < 3 ? formatInterval(busy) : formatMinute(busy.start)}
         </Caption>
       </View>
     </View>

@@ -7,6 +7,7 @@ import { type DayFrame, getWakingInterval } from '@Domain/Time/dayFrame';
 import { intersectIntervals, type Interval } from '@Domain/Time/interval';
 import { floorToStep } from '@Domain/Time/rounding';
 import { HOUR_MIN } from '@Domain/Time/units';
+import { useIsNarrow } from '@Hooks/useContentWidth';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
@@ -45,6 +46,7 @@ export function TimelineView({ timeline, isToday }: { timeline: Timeline; isToda
   const openSheet = useOpenSheet();
   const { announceEdit, changeBlockStatus } = usePlanActions();
   const nowMin = useQuery(getNowMin);
+  const isNarrow = useIsNarrow();
   const coveredHeight = useBottomClearance();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const touchY = useRef(0);
@@ -136,6 +138,7 @@ export function TimelineView({ timeline, isToday }: { timeline: Timeline; isToda
                   height={getTileBox(scale, view.interval).height}
                   laneIndex={lanes[index].index}
                   laneCount={lanes[index].count}
+                  isNarrow={isNarrow}
                   drag={drag}
                   isLifted={id === draggedId}
                   isRefused={id === draggedId && isRefused}
