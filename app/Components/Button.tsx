@@ -132,6 +132,12 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADIUS.card,
   },
-  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginTop: -4, marginBottom: -10 },
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: 10,
+    marginTop: -4,
+    marginBottom: -10,
+  },
   small: { minHeight: MIN_TOUCH_SIZE, gap: 6, borderRadius: RADIUS.pill },
 });

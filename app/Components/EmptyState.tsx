@@ -1,5 +1,6 @@
 import type { Category } from '@Constants/categories';
 import { GAP } from '@Constants/layout';
+import { useIsNarrow } from '@Hooks/useContentWidth';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,13 +14,19 @@ interface IntroductionProps {
   category: Category;
   title: string;
   message: string;
+  /** Takes the remaining space and centres itself in it. */
+  fill?: boolean;
 }
 
 /** An illustrated heading for a screen that introduces a feature. */
-export function Introduction({ category, title, message }: IntroductionProps) {
+export function Introduction({ category, title, message, fill }: IntroductionProps) {
+  const isNarrow = useIsNarrow();
   return (
-    <Column gap={6} style={styles.introduction}>
-      <Illustration category={category} />
+    <Column
+      gap={6}
+      style={[styles.introduction, !isNarrow && styles.padded, fill && commonStyles.grow]}
+    >
+      <Illustration category={category} scale={isNarrow ? 0.75 : 1.25} />
       <Text role="heading" preset="heading" isCentered style={styles.title}>
         {title}
       </Text>
@@ -41,7 +48,7 @@ export function EmptyState({
       <Introduction {...introduction} />
       {action && (
         <View style={styles.action}>
-          <Button {...action} />
+          <Button {...action} variant={introduction.category.tone} />
         </View>
       )}
       {children}
@@ -50,7 +57,8 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignSelf: 'stretch', paddingHorizontal: 8, paddingVertical: GAP },
+  introduction: { alignSelf: 'stretch', justifyContent: 'center', paddingBottom: 4 },
+  padded: { paddingHorizontal: 8, paddingTop: GAP, paddingBottom: GAP },
   title: { marginTop: 8 },
-  action: { minWidth: 200, maxWidth: '100%' },
+  action: { width: '100%', maxWidth: 288, marginTop: 8 },
 });

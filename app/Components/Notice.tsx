@@ -25,7 +25,9 @@ export function Notice({ category, title, message, action, onDismiss }: NoticePr
       <Row align={message ? 'flex-start' : 'center'}>
         <IconBadge category={category} />
         <Column fill gap={2}>
-          <Text preset="label">{title}</Text>
+          <Text preset="label" style={onDismiss && styles.dismissibleTitle}>
+            {title}
+          </Text>
           {message && <Caption>{message}</Caption>}
           {action && <LinkButton {...action} />}
         </Column>
@@ -47,5 +49,6 @@ export function Notice({ category, title, message, action, onDismiss }: NoticePr
 const styles = StyleSheet.create({
   card: { padding: GAP },
 
-  dismiss: { margin: -10 },
+  dismissibleTitle: { marginRight: 26 },
+  dismiss: { position: 'absolute', top: -GAP, right: -GAP },
 });

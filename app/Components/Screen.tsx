@@ -91,13 +91,7 @@ export function Screen({
         </ScrollView>
       )}
       {footer && (
-        <Column
-          gap={6}
-          style={[
-            styles.footer,
-            { paddingBottom, borderColor: title === undefined ? 'transparent' : colors.border },
-          ]}
-        >
+        <Column gap={8} style={[styles.footer, { paddingBottom, borderColor: colors.border }]}>
           {footer}
         </Column>
       )}

@@ -125,7 +125,10 @@ export function Sheet({
               {children}
             </ScrollView>
             {footer && (
-              <Column gap={8} style={[commonStyles.inset, styles.footer]}>
+              <Column
+                gap={8}
+                style={[commonStyles.inset, styles.footer, { borderColor: colors.border }]}
+              >
                 {footer}
               </Column>
             )}
@@ -200,6 +203,6 @@ const styles = StyleSheet.create({
   handle: { height: HANDLE_HEIGHT },
   handleBar: { width: 38, height: 4, borderRadius: 2, opacity: 0.5 },
   header: { paddingLeft: SCREEN_PADDING, paddingRight: 6 },
-  content: { paddingBottom: 6 },
-  footer: { paddingTop: 8 },
+  content: { paddingBottom: GAP },
+  footer: { paddingTop: 10, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -1,5 +1,6 @@
 import { GAP } from '@Constants/layout';
 import type { ColorName } from '@Constants/theme';
+import { useIsNarrow } from '@Hooks/useContentWidth';
 import { StyleSheet } from 'react-native';
 
 import { Card } from './Card';
@@ -16,7 +17,7 @@ interface StatTileProps {
 export function StatTile({ label, value, note, color }: StatTileProps) {
   return (
     <Card accessible fill gap={0} style={styles.tile}>
-      <Text preset="heading" color={color}>
+      <Text preset={useIsNarrow() ? 'headline' : 'heading'} color={color}>
         {value}
       </Text>
       <Caption>{label}</Caption>

@@ -37,7 +37,7 @@ function ToastCard({ message: toast }: { message: Toast }) {
   return (
     <Row
       role="alert"
-      gap={4}
+      gap={0}
       style={[
         styles.card,
         {
@@ -82,8 +82,8 @@ const styles = StyleSheet.create({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    paddingLeft: 14,
+    gap: 8,
+    paddingLeft: GAP,
     paddingRight: 6,
     paddingVertical: 7,
   },

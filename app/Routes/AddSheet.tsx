@@ -7,6 +7,7 @@ import { Touchable } from '@Components/Touchable';
 import { CATEGORIES, type Category } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
 import { useCurrentSheet, useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
+import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useQuery, useToday } from '@Hooks/useQuery';
 import { useNavigation } from '@react-navigation/native';
 import { MoodSheet } from '@Screens/CheckIn/MoodSheet';
@@ -28,19 +29,20 @@ interface AddOption {
 function OptionCard({ category, title, subtitle, onPress }: AddOption) {
   const { tones, colors } = useTheme();
   const { closeSheet } = useCurrentSheet();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       aria-label={`${title}, ${subtitle}`}
-      style={[styles.card, { backgroundColor: colors.card }]}
+      style={[styles.card, isNarrow && styles.narrowCard, { backgroundColor: colors.card }]}
       onPress={() => {
         closeSheet();
         onPress();
       }}
     >
-      <CornerDiscs color={tones[category.tone].tint} size={110} />
-      <IconBadge category={category} size={46} isRound isFilled />
+      <CornerDiscs color={tones[category.tone].tint} size={isNarrow ? 76 : 110} />
+      <IconBadge category={category} size={isNarrow ? 38 : 46} isRound isFilled />
       <View>
-        <Text preset="headline">{title}</Text>
+        <Text preset={isNarrow ? 'label' : 'headline'}>{title}</Text>
         <Caption>{subtitle}</Caption>
       </View>
     </Touchable>
@@ -111,4 +113,5 @@ export function AddSheet() {
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 18, padding: 14, borderRadius: RADIUS.card, overflow: 'hidden' },
+  narrowCard: { gap: 10, padding: 12, paddingRight: 4 },
 });

@@ -130,7 +130,7 @@ export function DayChart({
         <Path d={createLine(sharpPoints) ?? ''} stroke={stroke} strokeWidth={2.5} />
       </G>
       {dots.map((dot, index) => (
-        <Circle key={index} cx={x(dot.minute)} cy={y(dot.level)} r={4} fill={tones.amber.fill} />
+        <Circle key={index} cx={x(dot.minute)} cy={y(dot.level)} r={4} fill={tones.amber.text} />
       ))}
       {marker && (
         <>

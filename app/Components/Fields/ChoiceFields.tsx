@@ -106,6 +106,7 @@ export function ChipField<Value>({
               <Text
                 preset="captionStrong"
                 color={isSelected ? 'onTone' : 'text'}
+                isCentered
                 style={commonStyles.shrink}
               >
                 {choice.label}
@@ -131,5 +132,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
   },
   segment: { flexBasis: 0 },
-  chip: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 6 },
+  chip: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 3 },
 });

@@ -8,6 +8,7 @@ import { CATEGORIES } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
 import type { ColorName } from '@Constants/theme';
 import { useAppContext, useTheme } from '@Contexts/contexts';
+import { useIsNarrow } from '@Hooks/useContentWidth';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -33,6 +34,7 @@ export function RatingField({ scale, value, onChange, error }: RatingFieldProps)
   const { t } = useTranslation();
   const { device } = useAppContext();
   const { colors, tones } = useTheme();
+  const isNarrow = useIsNarrow();
   const { icon, tone } = CATEGORIES[scale];
   const label = t(`ratings.${scale}.label`);
 
@@ -42,7 +44,7 @@ export function RatingField({ scale, value, onChange, error }: RatingFieldProps)
   }
 
   return (
-    <Card>
+    <Card style={isNarrow && styles.narrowCard}>
       <Row gap={8}>
         <Icon name={icon} color={tone} />
         <Text preset="headline" style={commonStyles.fill}>
@@ -81,4 +83,7 @@ export function RatingField({ scale, value, onChange, error }: RatingFieldProps)
   );
 }
 
-const styles = StyleSheet.create({ step: { minHeight: 48, borderRadius: RADIUS.tile } });
+const styles = StyleSheet.create({
+  narrowCard: { gap: 6, padding: 10 },
+  step: { minHeight: 48, borderRadius: RADIUS.tile },
+});
