@@ -1,5 +1,5 @@
 import { Button, IconButton } from '@Components/Button';
-import { Card } from '@Components/Card';
+import { Card, ListCard } from '@Components/Card';
 import { Notice } from '@Components/Notice';
 import { Screen } from '@Components/Screen';
 import { ChoiceSheet } from '@Components/Sheet';
@@ -21,7 +21,7 @@ import { deleteHabit, setHabitArchived } from '@UseCases/Habits/editHabits';
 import { canActivateHabit } from '@UseCases/Habits/habitAccess';
 import { readHabitHistory } from '@UseCases/Habits/readHabits';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { HabitWeek } from './Components/HabitWeek';
 import { HistoryGrid } from './Components/HistoryGrid';
@@ -146,14 +146,14 @@ export function HabitScreen({ route }: ScreenRouteProps<'Habit'>) {
           color="green"
         />
       </Row>
-      <Card gap={6}>
+      <ListCard>
         <HabitWeek habit={habit} days={days.slice(-7)} isEditable={isEditable} />
         {isEditable && (
-          <Caption preset="small" isCentered>
+          <Caption preset="small" isCentered style={styles.hint}>
             {t('habits.correctionHint')}
           </Caption>
         )}
-      </Card>
+      </ListCard>
       <Card>
         <HistoryGrid days={days} />
       </Card>
@@ -161,3 +161,5 @@ export function HabitScreen({ route }: ScreenRouteProps<'Habit'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: 16, paddingVertical: 6 } });

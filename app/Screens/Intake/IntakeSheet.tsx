@@ -80,6 +80,7 @@ export function IntakeSheet({ kind }: { kind: IntakeKind }) {
         />
       ) : (
         <ChipField
+          columnCount={3}
           label={t('intake.drink')}
           tone={tone}
           choices={[...DRINK_TYPES, null].map((value) => ({

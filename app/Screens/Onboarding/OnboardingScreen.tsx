@@ -46,6 +46,7 @@ function StepContent({
   return (
     <>
       <Introduction
+        fill
         category={STEP_CATEGORIES[step]}
         title={t(`onboarding.${step}.title`)}
         message={t(`onboarding.${step}.message`)}
@@ -71,7 +72,7 @@ function StepDots({ stepIndex }: { stepIndex: number }) {
           style={[
             styles.dot,
             index === stepIndex && styles.currentDot,
-            { backgroundColor: index <= stepIndex ? colors.link : colors.field },
+            { backgroundColor: colors.link, opacity: index <= stepIndex ? 1 : 0.25 },
           ]}
         />
       ))}

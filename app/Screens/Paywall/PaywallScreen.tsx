@@ -14,11 +14,11 @@ import type { Entitlement } from '@Domain/Premium/entitlement';
 import { PREMIUM_FEATURES } from '@Domain/Premium/featureAccess';
 import type { Product, ProductId } from '@Domain/Premium/product';
 import { useBusyAction } from '@Hooks/useBusyAction';
+import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useDeviceQuery } from '@Hooks/useDeviceQuery';
 import { useLeaveScreen } from '@Hooks/useLeaveScreen';
 import { useQuery } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
-import { joinDetails } from '@Locales/joinDetails';
 import type { ScreenRouteProps } from '@Routes/routeParams';
 import type { PromptName } from '@Store/flagsSlice';
 import type { AppContext } from '@UseCases/context';
@@ -29,6 +29,7 @@ import {
   restorePremium,
   type StoreOutcome,
 } from '@UseCases/Premium/purchasePremium';
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,16 +39,17 @@ import { describePrice, ProductList } from './Components/ProductList';
 
 function Benefits({ headline }: { headline?: string }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <GradientCard isTall>
       {headline && (
-        <Text role="heading" preset="title" color="onPrimary">
+        <Text role="heading" preset={isNarrow ? 'heading' : 'title'} color="onPrimary">
           {headline}
         </Text>
       )}
       {PREMIUM_FEATURES.map((feature) => (
         <Row key={feature}>
-          <IconBadge isRound isFilled category={CATEGORIES[feature]} size={38} />
+          <IconBadge isRound isFilled category={CATEGORIES[feature]} size={isNarrow ? 32 : 38} />
           <View style={commonStyles.fill}>
             <Text preset="label" color="onPrimary">
               {t(`paywall.features.${feature}`)}
@@ -78,10 +80,10 @@ function PremiumStatus({ entitlement, isNew }: { entitlement: Entitlement; isNew
   const { formatDateTime } = useFormatter();
   const leaveScreen = useLeaveScreen();
   const { kind, expiresAt } = entitlement;
-  const message = joinDetails([
+  const message = compact([
     kind !== 'none' && t(`paywall.kinds.${kind}`),
     expiresAt && t('paywall.until', { time: formatDateTime(Date.parse(expiresAt)) }),
-  ]);
+  ]).join('\n');
   return (
     <Screen
       title={t('paywall.title')}
@@ -121,28 +123,23 @@ function Offer({ source }: { source: PromptName }) {
     <Screen
       title={t('paywall.title')}
       footer={
-        <>
-          <OutcomeNotice outcome={outcome} />
-          {product && (
-            <>
-              <Caption preset="small" isCentered>
-                {describePrice(t, product)}
-              </Caption>
-              <Button
-                label={getPurchaseLabel(product)}
-                isBusy={isBusy}
-                onPress={() => contactStore((context) => purchasePremium(context, product.id))}
-              />
-            </>
-          )}
-          <Button
-            isSmall
-            variant="text"
-            label={t('paywall.restore')}
-            disabled={isBusy}
-            onPress={() => contactStore(restorePremium)}
-          />
-        </>
+        (product || outcome) && (
+          <>
+            <OutcomeNotice outcome={outcome} />
+            {product && (
+              <>
+                <Caption preset="small" isCentered>
+                  {describePrice(t, product)}
+                </Caption>
+                <Button
+                  label={getPurchaseLabel(product)}
+                  isBusy={isBusy}
+                  onPress={() => contactStore((context) => purchasePremium(context, product.id))}
+                />
+              </>
+            )}
+          </>
+        )
       }
     >
       <Benefits headline={t(`paywall.headlines.${source}`)} />
@@ -163,6 +160,13 @@ function Offer({ source }: { source: PromptName }) {
           onSelect={setSelectedId}
         />
       )}
+      <Button
+        isSmall
+        variant="text"
+        label={t('paywall.restore')}
+        disabled={isBusy}
+        onPress={() => contactStore(restorePremium)}
+      />
       <Caption preset="small">{t('paywall.terms')}</Caption>
       <Caption preset="small">{t('about.privacy')}</Caption>
       <ManageButton />

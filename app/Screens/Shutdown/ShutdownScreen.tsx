@@ -26,7 +26,7 @@ import { readDayRecords } from '@UseCases/Scores/readDayRecords';
 import { getShutdownDate } from '@UseCases/Shutdown/closeDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DayReview } from './Components/DayReview';
 
@@ -57,7 +57,9 @@ function TomorrowPreview({ date }: { date: LocalDate }) {
             <BlockRow key={view.block.id} view={view} />
           ))}
           {hiddenCount > 0 && (
-            <Caption isCentered>{t('shutdown.moreBlocks', { count: hiddenCount })}</Caption>
+            <Caption isCentered style={styles.hiddenCount}>
+              {t('shutdown.moreBlocks', { count: hiddenCount })}
+            </Caption>
           )}
         </ListCard>
       )}
@@ -118,3 +120,5 @@ export function ShutdownScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hiddenCount: { paddingVertical: 6 } });

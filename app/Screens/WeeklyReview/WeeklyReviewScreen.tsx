@@ -6,11 +6,13 @@ import { Screen } from '@Components/Screen';
 import { Row } from '@Components/Stack';
 import { Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
+import { RADIUS } from '@Constants/layout';
 import { useFormatter, useTheme } from '@Contexts/contexts';
 import { useBusyAction } from '@Hooks/useBusyAction';
 import { useQuery, useToday } from '@Hooks/useQuery';
 import { formatSigned } from '@Locales/formatSigned';
 import { joinDetails } from '@Locales/joinDetails';
+import { useNavigation } from '@react-navigation/native';
 import { describeExperimentProgress } from '@Screens/Experiments/describeProgress';
 import { shareWeekImage } from '@UseCases/Data/shareFiles';
 import { findRunningExperiment } from '@UseCases/Experiments/readExperiments';
@@ -71,12 +73,14 @@ function Highlights({ review: { week, previousWeek, bestDaySleepMin } }: { revie
 
 export function WeeklyReviewScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { isBusy, runBusyAction } = useBusyAction();
   const [weeksAgo, setWeeksAgo] = useState(0);
   const review = useQuery(readWeeklyReview, weeksAgo);
   const cardRef = useRef<View>(null);
   const { colors } = useTheme();
   const { hasData } = review.week;
+  const checkInAction = { label: t('home.checkIn'), onPress: () => navigation.navigate('CheckIn') };
   return (
     <Screen
       title={t('review.title')}
@@ -112,7 +116,11 @@ export function WeeklyReviewScreen() {
       </Row>
       {hasData ? (
         <>
-          <View ref={cardRef} collapsable={false} style={{ backgroundColor: colors.background }}>
+          <View
+            ref={cardRef}
+            collapsable={false}
+            style={{ backgroundColor: colors.background, borderRadius: RADIUS.sheet }}
+          >
             <WeekCard review={review} />
           </View>
           <Highlights review={review} />
@@ -122,6 +130,7 @@ export function WeeklyReviewScreen() {
           category={CATEGORIES.review}
           title={t('review.emptyTitle')}
           message={t('review.emptyMessage')}
+          action={weeksAgo === 0 ? checkInAction : undefined}
         />
       )}
     </Screen>

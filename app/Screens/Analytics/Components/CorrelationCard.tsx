@@ -67,7 +67,7 @@ function ScatterChart({
         <G strokeLinecap="round">
           <Path
             d={createDotPath(points.map(toPixels))}
-            stroke={tones[CATEGORIES[x].tone].fill}
+            stroke={tones[CATEGORIES[x].tone].text}
             strokeWidth={7}
             strokeOpacity={0.7}
           />

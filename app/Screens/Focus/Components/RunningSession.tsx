@@ -23,20 +23,24 @@ import { clamp } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+const MIN_RING_SIZE = 180;
 const MAX_RING_SIZE = 284;
+/** The smallest ring that holds "120:00" in the `timer` preset. */
+const LARGE_TIMER_RING_SIZE = 250;
 
 function Countdown({ session }: { session: ActiveSession }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const { width, height } = useWindowDimensions();
   const { text, remainingShare } = useCountdown(session);
+  const size = clamp(height * 0.32, MIN_RING_SIZE, Math.min(MAX_RING_SIZE, width - 64));
   return (
-    <ProgressRing
-      progress={remainingShare}
-      size={clamp(height * 0.34, 216, Math.min(MAX_RING_SIZE, width - 64))}
-      strokeWidth={12}
-    >
-      <Text role="timer" preset={useIsNarrow() ? 'display' : 'timer'} allowFontScaling={false}>
+    <ProgressRing progress={remainingShare} size={size} strokeWidth={12}>
+      <Text
+        role="timer"
+        preset={size < LARGE_TIMER_RING_SIZE ? 'display' : 'timer'}
+        allowFontScaling={false}
+      >
         {text}
       </Text>
       <Text color={session.isPaused ? 'amber' : 'secondary'} isCompact>
@@ -53,6 +57,7 @@ export function RunningSession({ session }: { session: ActiveSession }) {
   const runAction = useRunAction();
   const openSheet = useOpenSheet();
   const block = useQuery(findBlock, session.date, session.blockId);
+  const isNarrow = useIsNarrow();
   const isVisible = useIsFocused();
   const { isPaused } = session;
   useKeepAwake(!isPaused);
@@ -78,7 +83,7 @@ export function RunningSession({ session }: { session: ActiveSession }) {
           {...(block ? getBlockCategory(block) : CATEGORIES.focus)}
           label={block ? t(`block.typeTitles.${block.type}`) : t('tabs.Focus')}
         />
-        <Text role="heading" preset="title" isCentered>
+        <Text role="heading" preset={isNarrow ? 'headline' : 'title'} isCentered>
           {block ? getBlockTitle(t, block) : t('focus.oneThing')}
         </Text>
         {isVisible && <Countdown session={session} />}

@@ -14,6 +14,7 @@ import { CATEGORIES } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
 import { useFormatter } from '@Contexts/contexts';
 import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '@Domain/Focus/focusSession';
+import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useQuery } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
 import { getBlockTitle } from '@Locales/blockText';
@@ -31,6 +32,7 @@ export function SessionSetup() {
   const { formatDuration, formatTimestamp } = useFormatter();
   const runAction = useRunAction();
   const { blockViews, sessions } = useQuery(readFocusDay);
+  const isNarrow = useIsNarrow();
   const [plannedMin, setPlannedMin] = useState(25);
   return (
     <Screen header={<TabHeader overline={t('focus.overline')} title={t('tabs.Focus')} />}>
@@ -43,7 +45,11 @@ export function SessionSetup() {
             disabled={plannedMin <= MIN_FOCUS_MIN}
             onPress={() => setPlannedMin(plannedMin - 5)}
           />
-          <ProgressRing progress={plannedMin / MAX_FOCUS_MIN} size={156} strokeWidth={10}>
+          <ProgressRing
+            progress={plannedMin / MAX_FOCUS_MIN}
+            size={isNarrow ? 136 : 156}
+            strokeWidth={10}
+          >
             <Text preset="display" aria-live="polite" isCompact>
               {plannedMin}
             </Text>

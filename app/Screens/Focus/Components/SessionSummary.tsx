@@ -10,6 +10,7 @@ import { getBlockCategory } from '@Constants/categories';
 import { useAppContext, useFormatter } from '@Contexts/contexts';
 import type { FocusSession } from '@Domain/Focus/focusSession';
 import { isOpen } from '@Domain/Plan/block';
+import { useIsNarrow } from '@Hooks/useContentWidth';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery } from '@Hooks/useQuery';
 import { getBlockTitle } from '@Locales/blockText';
@@ -25,19 +26,24 @@ export function SessionSummary({ session }: { session: FocusSession }) {
   const { store } = useAppContext();
   const { changeBlockStatus } = usePlanActions();
   const block = useQuery(findBlock, session.date, session.blockId);
+  const isNarrow = useIsNarrow();
   const isCompleted = session.status === 'completed';
   const offersTick = isCompleted && block !== null && isOpen(block);
   const closeSummary = () => store.dispatch(focusSlice.actions.closeSummary());
   return (
     <Screen>
-      <Column align="center" justify="center" style={commonStyles.grow}>
-        <ProgressRing progress={session.actualMin / session.plannedMin} size={200} strokeWidth={12}>
+      <Column align="center" justify="center" gap={isNarrow ? 6 : 12} style={commonStyles.grow}>
+        <ProgressRing
+          progress={session.actualMin / session.plannedMin}
+          size={isNarrow ? 160 : 210}
+          strokeWidth={12}
+        >
           <Icon
             name={isCompleted ? 'checkmark-circle' : 'flag'}
             size={36}
             color={isCompleted ? 'green' : 'indigo'}
           />
-          <Text preset="title" isCompact>
+          <Text preset={isNarrow ? 'label' : 'heading'} isCompact>
             {formatDuration(session.actualMin)}
           </Text>
         </ProgressRing>

@@ -2,6 +2,7 @@ import { ListCard } from '@Components/Card';
 import { ListRow } from '@Components/ListRow';
 import { Tag } from '@Components/Tag';
 import { useFormatter } from '@Contexts/contexts';
+import { useIsNarrow } from '@Hooks/useContentWidth';
 import { describeWeekdays } from '@Locales/describeWeekdays';
 import { joinDetails } from '@Locales/joinDetails';
 import { useNavigation } from '@react-navigation/native';
@@ -20,6 +21,7 @@ export const HabitCard = memo(function HabitCard({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
+  const showsStreakTag = !useIsNarrow() && isEditable && streak > 0;
   const restriction = t(habit.archived ? 'habits.archived' : 'habits.readOnlyShort');
   return (
     <ListCard>
@@ -36,9 +38,7 @@ export const HabitCard = memo(function HabitCard({
               ])
             : restriction
         }
-        badge={
-          streak > 0 && isEditable && <Tag tone="orange" icon="flame" label={String(streak)} />
-        }
+        badge={showsStreakTag && <Tag tone="orange" icon="flame" label={String(streak)} />}
         onPress={() => navigation.navigate('Habit', { habitId: habit.id })}
       />
       {!habit.archived && <HabitWeek habit={habit} days={days} isEditable={isEditable} />}

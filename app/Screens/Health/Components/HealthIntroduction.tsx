@@ -54,6 +54,7 @@ export function HealthIntroduction() {
   return (
     <>
       <Introduction
+        fill
         category={CATEGORIES.health}
         title={t('health.introTitle')}
         message={t('health.introMessage')}
@@ -63,12 +64,12 @@ export function HealthIntroduction() {
           <Tag key={metric} {...CATEGORIES[metric]} label={t(`metrics.${metric}`)} />
         ))}
       </Row>
+      <LinkControl />
       <Notice
         category={CATEGORIES.privacy}
         title={t('health.privacyTitle')}
         message={t('health.privacyMessage')}
       />
-      <LinkControl />
     </>
   );
 }

@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: RADIUS.card,
   },
-  wideTile: { flexBasis: '45%', flexDirection: 'row', paddingHorizontal: 8 },
+  wideTile: { flexBasis: '45%', flexDirection: 'row', gap: 8, paddingLeft: 8 },
 });

@@ -7,6 +7,7 @@ import { CATEGORIES, type Category } from '@Constants/categories';
 import { MIN_TOUCH_SIZE } from '@Constants/layout';
 import { useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
 import type { SignalName } from '@Domain/Scores/signal';
+import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useHealthProviderName } from '@Hooks/useHealthProviderName';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery } from '@Hooks/useQuery';
@@ -40,6 +41,7 @@ const SIGNAL_CATEGORIES: Record<SignalName, Category> = {
 
 function CardLine({ category, label, onPress }: Action & { category: Category }) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       aria-label={label}
@@ -47,7 +49,9 @@ function CardLine({ category, label, onPress }: Action & { category: Category })
       style={[styles.line, { borderColor: colors.border }]}
     >
       <Icon name={category.icon} size={18} color={category.tone} />
-      <Text style={commonStyles.fill}>{label}</Text>
+      <Text preset={isNarrow ? 'caption' : 'body'} style={commonStyles.fill}>
+        {label}
+      </Text>
       <Icon name="chevron-forward" size={17} color="secondary" />
     </Touchable>
   );
@@ -114,7 +118,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: 8,
     paddingVertical: 6,
     borderTopWidth: 1,
   },

@@ -16,6 +16,7 @@ export function CaffeineCard() {
   const { formatMetric, formatMinute } = useFormatter();
   const { waking, points, cutoffMin, nowMin, nowMg, bedtimeMg } = useQuery(readCaffeineForecast);
   const summary = t('intake.atBedtime', { amount: formatMetric('caffeine', bedtimeMg) });
+  const hasCaffeine = points.some(({ level }) => level >= 1);
   return (
     <Card gap={8}>
       <Row wrap gap={8} align="flex-start" justify="space-between">
@@ -29,18 +30,20 @@ export function CaffeineCard() {
           label={t('intake.cutoffAt', { time: formatMinute(cutoffMin) })}
         />
       </Row>
-      <DayChart
-        summary={summary}
-        height={90}
-        tone="orange"
-        domain={waking}
-        levelRange={[-10, Math.max(MIN_CHART_MG, ...points.map(({ level }) => level))]}
-        points={points}
-        highlight={{ start: cutoffMin, end: waking.end }}
-        markerMin={nowMin}
-      />
+      {hasCaffeine && (
+        <DayChart
+          summary={summary}
+          height={90}
+          tone="orange"
+          domain={waking}
+          levelRange={[-10, Math.max(MIN_CHART_MG, ...points.map(({ level }) => level))]}
+          points={points}
+          highlight={{ start: cutoffMin, end: waking.end }}
+          markerMin={nowMin}
+        />
+      )}
       <Caption>
-        {summary}. {t('intake.halfLife')}
+        {hasCaffeine ? `${summary}. ${t('intake.halfLife')}` : t('settings.caffeineHint')}
       </Caption>
     </Card>
   );

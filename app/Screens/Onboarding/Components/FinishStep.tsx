@@ -21,6 +21,7 @@ export function FinishStep() {
   return (
     <>
       <Introduction
+        fill
         category={{ icon: 'sunny', tone: 'amber' }}
         title={t('onboarding.finish.title')}
         message={t('onboarding.finish.message')}

@@ -104,6 +104,6 @@ export function WeekCard({ review: { week, previousWeek } }: { review: WeeklyRev
 
 const styles = StyleSheet.create({
   bar: { alignSelf: 'stretch', marginHorizontal: 2, borderRadius: 8 },
-  figure: { flexGrow: 1, minWidth: '26%', padding: 8, borderRadius: RADIUS.tile },
+  figure: { flexGrow: 1, minWidth: '26%', padding: 8, paddingRight: 5, borderRadius: RADIUS.tile },
   disclaimer: { flex: 1, textAlign: 'right' },
 });
