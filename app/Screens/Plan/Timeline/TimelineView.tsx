@@ -37,7 +37,7 @@ import {
 import { useBlockDrag } from './useBlockDrag';
 
 /** The time that stays visible above the now line when the timeline opens. */
-const LEAD_MIN = 50;
+const LEAD_MIN = 40;
 
 export function TimelineView({ timeline, isToday }: { timeline: Timeline; isToday: boolean }) {
   const { t } = useTranslation();
