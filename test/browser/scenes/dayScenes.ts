@@ -1,7 +1,12 @@
 import { PreviewApp } from '../PreviewApp';
-import { FREE_USER, NEW_USER, PREMIUM_USER, pressButtons, type Scene } from './scene';
+import { FREE_USER, GRANT_TASK, NEW_USER, PREMIUM_USER, pressButtons, type Scene } from './scene';
 
-const GRANT_TASK = 'Draft the grant proposal';
+async function completeOnlyBlock(app: PreviewApp) {
+  await app.addBlock('Piano practice', '10:00', app.t('block.types.custom'));
+  await app.press(app.t('common.markDone', { title: 'Piano practice' }), 'checkbox');
+  await app.openTab('Home');
+  await app.page.getByText(app.t('home.empty.allDone.title')).waitFor();
+}
 
 export const ONBOARDING_SCENES: Scene[] = [
   ...['welcome', 'sleep', 'work', 'budgets', 'health', 'finish'].map((step, index) => ({
@@ -30,6 +35,7 @@ export const HOME_SCENES: Scene[] = [
   { name: 'Home fresh', options: NEW_USER },
   { name: 'Home late evening', options: { ...PREMIUM_USER, time: '2027-01-12T23:10' } },
   { name: 'Home no plan', options: FREE_USER, prepare: (app) => app.setTime('2027-01-13T07:30') },
+  { name: 'Home all done', options: { ...NEW_USER, screen: 'Plan' }, prepare: completeOnlyBlock },
   {
     name: 'Home late coffee',
     options: { ...PREMIUM_USER, time: '2027-01-12T16:00' },
@@ -62,68 +68,6 @@ export const HOME_SCENES: Scene[] = [
     options: FREE_USER,
     prepare: pressButtons('add.title', 'metrics.caffeine'),
   },
-];
-
-export const PLAN_SCENES: Scene[] = [
-  { name: 'Plan', options: { ...PREMIUM_USER, screen: 'Plan' } },
-  {
-    name: 'Plan free, running late',
-    options: { ...FREE_USER, screen: 'Plan', time: '2027-01-12T12:40', clock: '12' },
-  },
-  { name: 'Plan empty', options: { ...NEW_USER, screen: 'Plan' } },
-  {
-    name: 'Plan without tasks',
-    options: { ...NEW_USER, screen: 'Plan' },
-    prepare: pressButtons('plan.rebuild'),
-  },
-  {
-    name: 'Plan dragging',
-    options: { ...PREMIUM_USER, screen: 'Plan' },
-    prepare: (app) => app.holdAndMove(app.findControl(GRANT_TASK), { y: 60 }),
-  },
-  {
-    name: 'Left out',
-    options: { ...FREE_USER, screen: 'Plan', time: '2027-01-10T09:41' },
-    prepare: (app) => app.press(app.t('plan.unplaced.count', { count: 5 })),
-  },
-  {
-    name: 'Block Edit',
-    options: { ...PREMIUM_USER, screen: 'Plan' },
-    prepare: (app) => app.press(GRANT_TASK),
-  },
-  {
-    name: 'New block, error',
-    options: { ...FREE_USER, screen: 'Plan' },
-    prepare: pressButtons('plan.addBlock', 'common.save'),
-  },
-  {
-    name: 'New routine',
-    options: { ...FREE_USER, screen: 'Plan' },
-    async prepare(app) {
-      await app.press(app.t('plan.addBlock'));
-      await app.press(app.t('block.repeat'), 'switch');
-      await app.findControl(app.t('block.day')).scrollIntoViewIfNeeded();
-    },
-  },
-  { name: 'Tasks', options: { ...FREE_USER, screen: 'Tasks' } },
-  { name: 'Tasks empty', options: { ...NEW_USER, screen: 'Tasks' } },
-  {
-    name: 'Task',
-    options: { ...FREE_USER, screen: 'Tasks' },
-    prepare: (app) => app.press(GRANT_TASK),
-  },
-  {
-    name: 'Discard',
-    options: { ...NEW_USER, screen: 'Tasks' },
-    async prepare(app) {
-      await app.fillField(app.t('tasks.quickAdd'), 'Call Anna\nBuy milk');
-      await app.press(app.t('common.back'));
-    },
-  },
-  ...(['granted', 'undetermined', 'denied'] as const).map((calendar) => ({
-    name: `Calendars ${calendar}`,
-    options: { ...FREE_USER, screen: 'Calendars', calendar },
-  })),
 ];
 
 async function startBlockSession(app: PreviewApp, laterTime: string) {

@@ -16,6 +16,11 @@ export const HEALTH_SCENES: Scene[] = [
     options: { ...NEW_USER, screen: 'Health', health },
     prepare: (app) => app.press(app.t('health.link', { providerName: 'Apple Health' })),
   })),
+  {
+    name: 'Health unlink',
+    options: { ...FREE_USER, screen: 'Health' },
+    prepare: pressButtons('health.unlink'),
+  },
 ];
 
 function createMeasurementScene(
@@ -100,7 +105,11 @@ export const SETTINGS_SCENES: Scene[] = [
   {
     name: 'Import done',
     options: { ...FREE_USER, screen: 'Import' },
-    prepare: (app) =>
-      chooseImportFile(app, readExportFixture()).then(() => app.press(app.t('data.importAction'))),
+    async prepare(app) {
+      await chooseImportFile(app, readExportFixture());
+      // The fixture's settings would switch the language to English.
+      await app.press(app.t('data.importSettings'), 'switch');
+      await app.press(app.t('data.importAction'));
+    },
   },
 ];

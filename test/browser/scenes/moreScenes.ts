@@ -1,3 +1,5 @@
+import { IMAGE_DIRECTORY } from '@UseCases/Data/filePaths';
+
 import { FREE_USER, NEW_USER, PREMIUM_USER, pressButtons, type Scene } from './scene';
 
 export const PREMIUM_SCENES: Scene[] = [
@@ -27,6 +29,24 @@ export const PREMIUM_SCENES: Scene[] = [
     options: { ...NEW_USER, screen: 'Paywall', billing },
     prepare: pressButtons('paywall.startTrial'),
   })),
+  {
+    name: 'Paywall timeout',
+    options: { ...NEW_USER, screen: 'Paywall' },
+    async prepare(app) {
+      await app.page.clock.install();
+      await app.page.evaluate(() => {
+        const { billing } = window.fakes;
+        billing.purchase = () => {
+          billing.state.purchaseRequestCount += 1;
+          return new Promise(() => {});
+        };
+      });
+      await app.press(app.t('paywall.startTrial'));
+      await app.page.waitForFunction(() => window.fakes.billing.state.purchaseRequestCount > 0);
+      await app.page.clock.fastForward('01:00');
+      await app.page.getByText(app.t('paywall.outcomes.timeout.title')).waitFor();
+    },
+  },
   {
     name: 'Paywall nothing to restore',
     options: { ...NEW_USER, screen: 'Paywall' },
@@ -78,6 +98,18 @@ export const MORE_SCENES: Scene[] = [
     name: 'Vision card',
     options: { ...FREE_USER, screen: 'VisionBoard' },
     prepare: (app) => app.press('Finish the book'),
+  },
+  {
+    name: 'Vision Board missing photo',
+    options: { ...FREE_USER, screen: 'More' },
+    async prepare(app) {
+      await app.page.evaluate((directoryPath) => {
+        const { files } = window.fakes;
+        files.deleteFile(files.listPaths(directoryPath)[0]);
+      }, IMAGE_DIRECTORY);
+      await app.press(app.t('vision.title'));
+      await app.page.getByText(app.t('vision.missing')).waitFor();
+    },
   },
   { name: 'Analytics free', options: { ...FREE_USER, screen: 'Analytics' } },
   {
