@@ -1,5 +1,4 @@
 import { ICON_FONT_ASSETS } from '@Components/Icon';
-import { ToastHost } from '@Components/Toast';
 import { FONT_ASSETS } from '@Constants/typography';
 import { AppContextProvider } from '@Contexts/contexts';
 import { PreferencesProvider } from '@Contexts/PreferencesProvider';
@@ -30,7 +29,6 @@ function RunningApp({ context }: { context: AppContext }) {
       <StoreProvider store={context.store}>
         <PreferencesProvider>
           <Routes />
-          <ToastHost />
         </PreferencesProvider>
       </StoreProvider>
     </AppContextProvider>

@@ -1,20 +1,21 @@
 import { ADD_BUTTON_RISE, GAP, SCREEN_PADDING, TAB_BAR_HEIGHT } from '@Constants/layout';
-import { useTheme } from '@Contexts/contexts';
+import { HasOpenSheetContext, useTheme } from '@Contexts/contexts';
 import { useKeyboardHeight } from '@Hooks/useKeyboardHeight';
 import { useLeaveScreen } from '@Hooks/useLeaveScreen';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
 import { commonStyles } from './commonStyles';
+import { FormScrollView } from './FormScrollView';
 import { Glow } from './Glow';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-interface ScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'refreshControl'> {
+interface ScreenProps extends PropsWithChildren, Pick<FormScrollViewProps, 'refreshControl'> {
   /** Shows a back button and this title. */
   title?: string;
   headerAction?: ReactNode;
@@ -59,7 +60,7 @@ export function Screen({
 }: ScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardHeight();
+  const keyboardHeight = useKeyboardHeight(use(HasOpenSheetContext));
   const bottomClearance = useBottomClearance();
   const paddingBottom = keyboardHeight > 0 ? GAP : bottomClearance;
   return (
@@ -78,8 +79,8 @@ export function Screen({
       {hasOwnScroll ? (
         children
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
+          isKeyboardOpen={keyboardHeight > 0}
           showsVerticalScrollIndicator={false}
           refreshControl={refreshControl}
           contentContainerStyle={[
@@ -88,7 +89,7 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
       {footer && (
         <Column gap={8} style={[styles.footer, { paddingBottom, borderColor: colors.border }]}>

@@ -2,6 +2,7 @@ import { GAP, MOTION_MS, RADIUS, SCREEN_PADDING } from '@Constants/layout';
 import type { ColorName } from '@Constants/theme';
 import { useCurrentSheet, useOpenSheet, useTheme } from '@Contexts/contexts';
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
 import { useBackButton } from '@Hooks/useBackButton';
 import { useKeyboardHeight } from '@Hooks/useKeyboardHeight';
 import {
@@ -14,7 +15,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import {
   Pressable,
-  ScrollView,
   type StyleProp,
   StyleSheet,
   useWindowDimensions,
@@ -26,6 +26,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton } from './Button';
 import { commonStyles } from './commonStyles';
+import { FormScrollView } from './FormScrollView';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -67,6 +68,7 @@ export function Sheet({
     else closeSheet();
   }
 
+  useAnnouncement(title);
   useBackButton(requestClose, !isClosing);
   useEffect(() => {
     if (isClosing) sheetRef.current?.forceClose();
@@ -100,6 +102,7 @@ export function Sheet({
         <BottomSheetView>
           <View
             role="dialog"
+            collapsable={false}
             aria-modal
             aria-label={title}
             onAccessibilityEscape={requestClose}
@@ -117,13 +120,13 @@ export function Sheet({
                 onPress={requestClose}
               />
             </Row>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
+              isKeyboardOpen={keyboardHeight > 0}
               alwaysBounceVertical={false}
               contentContainerStyle={[commonStyles.scrollContent, styles.content]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
             {footer && (
               <Column
                 gap={8}

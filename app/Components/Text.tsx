@@ -1,7 +1,8 @@
 import { COMPACT_FONT_SCALE } from '@Constants/layout';
 import { type ColorName, resolveColor } from '@Constants/theme';
 import { TEXT_PRESETS, type TextPreset } from '@Constants/typography';
-import { useTheme } from '@Contexts/contexts';
+import { FontScaleContext, useTheme } from '@Contexts/contexts';
+import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { commonStyles } from './commonStyles';
@@ -19,17 +20,25 @@ export function Text({
   color = 'text',
   isCentered,
   isCompact,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps) {
   const theme = useTheme();
+  // Android scales `lineHeight` past `maxFontSizeMultiplier`, so both sizes are scaled here.
+  const scale = Math.min(
+    use(FontScaleContext),
+    maxFontSizeMultiplier ?? (isCompact ? COMPACT_FONT_SCALE : 2),
+  );
+  const { fontSize, lineHeight } = TEXT_PRESETS[preset];
   return (
     <NativeText
-      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : 2}
+      allowFontScaling={false}
       numberOfLines={isCompact ? 1 : undefined}
       {...props}
       style={[
         TEXT_PRESETS[preset],
+        scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
         isCentered && commonStyles.centeredText,
         { color: resolveColor(theme, color) },
         style,

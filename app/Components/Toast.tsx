@@ -1,6 +1,8 @@
 import { CATEGORIES, type Category } from '@Constants/categories';
-import { GAP, RADIUS } from '@Constants/layout';
+import { GAP, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
 import { useTheme } from '@Contexts/contexts';
+import { useNavigation } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -33,6 +35,11 @@ export function showToast(toast: Toast): void {
 function ToastCard({ message: toast }: { message: Toast }) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const hasBackButton = useSyncExternalStore(
+    (listener) => navigation.addListener('state', listener),
+    navigation.canGoBack,
+  );
   const { message, description, action, category = CATEGORIES.success } = toast;
   return (
     <Row
@@ -42,7 +49,9 @@ function ToastCard({ message: toast }: { message: Toast }) {
         styles.card,
         {
           marginTop: Math.max(top, 8),
+          marginLeft: hasBackButton ? MIN_TOUCH_SIZE + 6 : GAP,
           backgroundColor: colors.raised,
+          borderColor: colors.border,
           boxShadow: `0 4px 20px ${colors.shadow}`,
         },
       ]}
@@ -76,7 +85,7 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: GAP, borderRadius: RADIUS.card },
+  card: { marginRight: GAP, borderWidth: StyleSheet.hairlineWidth, borderRadius: RADIUS.card },
   content: {
     flex: 1,
     minHeight: 52,

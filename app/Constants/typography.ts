@@ -1,15 +1,11 @@
 import { Geologica_300Light } from '@expo-google-fonts/geologica/300Light';
 import { Geologica_500Medium } from '@expo-google-fonts/geologica/500Medium';
 import { Geologica_600SemiBold } from '@expo-google-fonts/geologica/600SemiBold';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export const FONT_ASSETS = { Geologica_300Light, Geologica_500Medium, Geologica_600SemiBold };
 
-function definePreset(
-  fontFamily: keyof typeof FONT_ASSETS,
-  fontSize: number,
-  lineHeight: number,
-): TextStyle {
+function definePreset(fontFamily: keyof typeof FONT_ASSETS, fontSize: number, lineHeight: number) {
   return { fontFamily, fontSize, lineHeight };
 }
 

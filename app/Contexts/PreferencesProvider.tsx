@@ -6,9 +6,9 @@ import { readSettings } from '@UseCases/Settings/readSettings';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, useEffect, useLayoutEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
-import { FormatterProvider, ThemeProvider, useAppContext } from './contexts';
+import { FontScaleContext, FormatterProvider, ThemeProvider, useAppContext } from './contexts';
 
 function readPreferences(context: AppContext) {
   const { locale, theme } = readSettings(context);
@@ -36,7 +36,7 @@ export function PreferencesProvider({ children }: PropsWithChildren) {
       <ThemeProvider value={isDark ? DARK_THEME : LIGHT_THEME}>
         <FormatterProvider value={formatter}>
           <StatusBar style={isDark ? 'light' : 'dark'} />
-          {children}
+          <FontScaleContext value={useWindowDimensions().fontScale}>{children}</FontScaleContext>
         </FormatterProvider>
       </ThemeProvider>
     </I18nextProvider>

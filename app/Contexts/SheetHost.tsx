@@ -1,9 +1,9 @@
 import { commonStyles } from '@Components/commonStyles';
 import { MOTION_MS } from '@Constants/layout';
-import { type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { CurrentSheetProvider, OpenSheetProvider } from './contexts';
+import { CurrentSheetProvider, HasOpenSheetContext, OpenSheetProvider } from './contexts';
 
 interface SheetEntry {
   id: number;
@@ -16,6 +16,11 @@ export function SheetHost({ children }: PropsWithChildren) {
   const [entries, setEntries] = useState<SheetEntry[]>([]);
   const nextId = useRef(0);
   const topEntry = entries.filter(({ isClosing }) => !isClosing).at(-1);
+
+  const hasOpenSheet = useRef(false);
+  useEffect(() => {
+    hasOpenSheet.current = topEntry !== undefined;
+  }, [topEntry]);
 
   function openSheet(element: ReactElement) {
     Keyboard.dismiss();
@@ -47,7 +52,7 @@ export function SheetHost({ children }: PropsWithChildren) {
         collapsable={false}
         aria-hidden={topEntry !== undefined}
       >
-        {children}
+        <HasOpenSheetContext value={hasOpenSheet}>{children}</HasOpenSheetContext>
       </View>
       {entries.map((entry) => (
         <View

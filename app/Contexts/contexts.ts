@@ -1,7 +1,8 @@
 import type { Theme } from '@Constants/theme';
 import type { Formatter } from '@Locales/createFormatter';
 import type { AppContext } from '@UseCases/context';
-import { createContext, type ReactElement, use } from 'react';
+import { createContext, type ReactElement, type RefObject, use } from 'react';
+import { PixelRatio } from 'react-native';
 
 function createRequiredContext<Value>(name: string) {
   const context = createContext<Value | null>(null);
@@ -26,3 +27,9 @@ export const [CurrentSheetProvider, useCurrentSheet] = createRequiredContext<{
   isClosing: boolean;
   closeSheet: () => void;
 }>('CurrentSheet');
+
+/** A ref, so that opening a sheet does not render the screens behind it. */
+export const HasOpenSheetContext = createContext<RefObject<boolean>>({ current: false });
+
+/** The system's text size, shared so that each text does not subscribe to it. */
+export const FontScaleContext = createContext(PixelRatio.getFontScale());

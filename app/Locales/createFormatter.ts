@@ -122,8 +122,9 @@ export function createFormatter(
     },
 
     formatInterval({ start, end }: Interval): string {
-      const { hour, minutes } = splitMinute(start);
-      return `${hour}:${minutes} – ${formatMinute(end)}`;
+      const { hour, minutes, suffix } = splitMinute(start);
+      const startSuffix = suffix === splitMinute(end).suffix ? '' : suffix;
+      return `${hour}:${minutes}${startSuffix} – ${formatMinute(end)}`;
     },
 
     formatMetric(metric: Metric, value: number): string {

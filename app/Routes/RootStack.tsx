@@ -30,7 +30,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 /** With `getComponent` and inline requires, a screen's code loads when it first opens. */
 export function RootStack({ isOnboarded }: { isOnboarded: boolean }) {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" getComponent={() => Tabs} />

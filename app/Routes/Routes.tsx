@@ -1,3 +1,4 @@
+import { ToastHost } from '@Components/Toast';
 import { useAppContext, useOpenSheet, useTheme } from '@Contexts/contexts';
 import { SheetHost } from '@Contexts/SheetHost';
 import type { ReminderKind } from '@Domain/Reminders/planReminders';
@@ -59,6 +60,7 @@ export function Routes() {
         <RootStack isOnboarded={isOnboarded} />
         {isReady && isOnboarded && <NotificationRouter />}
       </SheetHost>
+      <ToastHost />
     </NavigationContainer>
   );
 }

@@ -11,7 +11,7 @@ const BLURRED_SUMMARY = 'Energy curve. Peak: After 12:00.';
 const getChart = () => screen.getByLabelText(/^Energy curve/);
 
 function scrubToEnd() {
-  fireEvent(getChart(), 'responderGrant', { nativeEvent: { locationX: 10_000 } });
+  fireEvent(getChart(), 'responderRelease', { nativeEvent: { locationX: 10_000 } });
 }
 
 test('the free tier hides an afternoon peak from text and screen readers', async () => {

@@ -1,3 +1,4 @@
+import { invalidateAllTables } from '@Database/readCache';
 import { screen } from '@testing-library/react-native';
 import { DATABASE_PATH } from '@UseCases/Data/filePaths';
 import { drizzle } from 'drizzle-orm/sql-js';
@@ -49,6 +50,7 @@ test('a screen that throws shows the error boundary, and a retry returns to Home
   // React logs every error that a boundary catches.
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   context.sqliteClient.exec('alter table checkIns rename to renamedCheckIns');
+  invalidateAllTables(context.database);
   await applyChange(context.changes.notify);
   consoleError.mockRestore();
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();

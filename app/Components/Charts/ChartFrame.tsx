@@ -1,10 +1,11 @@
 import { Caption } from '@Components/Text';
 import { useTheme } from '@Contexts/contexts';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 const AXIS_HEIGHT = 20;
+const MIN_SCRUB_DISTANCE = 8;
 const LABEL_WIDTH = 64;
 
 export interface AxisLabel {
@@ -36,9 +37,16 @@ export function ChartFrame({
   children,
 }: ChartFrameProps) {
   const { colors } = useTheme();
-  const handleTouch = (event: GestureResponderEvent) => {
-    onTouch?.(event.nativeEvent.locationX);
-  };
+  const touchStartX = useRef(0);
+  const selectAtTouch = ({ nativeEvent }: GestureResponderEvent) =>
+    onTouch?.(nativeEvent.locationX);
+
+  // A scroll that starts on the chart selects nothing.
+  function handleMove(event: GestureResponderEvent) {
+    if (Math.abs(event.nativeEvent.pageX - touchStartX.current) <= MIN_SCRUB_DISTANCE) return;
+    touchStartX.current = Infinity;
+    selectAtTouch(event);
+  }
   return (
     <View
       accessible
@@ -46,8 +54,11 @@ export function ChartFrame({
       aria-label={summary}
       style={[styles.frame, { width, height: height + AXIS_HEIGHT }]}
       onStartShouldSetResponder={() => onTouch !== undefined}
-      onResponderGrant={handleTouch}
-      onResponderMove={handleTouch}
+      onResponderGrant={({ nativeEvent }) => {
+        touchStartX.current = nativeEvent.pageX;
+      }}
+      onResponderMove={handleMove}
+      onResponderRelease={selectAtTouch}
     >
       <Svg width={width} height={height + 1}>
         <Path

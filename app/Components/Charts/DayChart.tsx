@@ -68,6 +68,9 @@ export function DayChart({
     end: clamp(blurAfterMin ?? domain.end, domain.start, domain.end),
   };
   const sharpPoints = clipPoints(points, sharp);
+  const areaPath = createArea(sharpPoints);
+  const highlightPath =
+    highlight && createArea(clipPoints(points, intersectIntervals(highlight, sharp)));
   const blurredPath = createLine(
     clipPoints(points, { start: sharp.end, end: x.invert(width - blurRadius) }),
   );
@@ -103,13 +106,8 @@ export function DayChart({
           <Stop offset={1} stopColor={fill} stopOpacity={0.02} />
         </LinearGradient>
       </Defs>
-      <Path d={createArea(sharpPoints) ?? ''} fill={`url(#${gradientId})`} opacity={0.35} />
-      {highlight && (
-        <Path
-          d={createArea(clipPoints(points, intersectIntervals(highlight, sharp))) ?? ''}
-          fill={`url(#${gradientId})`}
-        />
-      )}
+      {areaPath && <Path d={areaPath} fill={`url(#${gradientId})`} opacity={0.35} />}
+      {highlightPath && <Path d={highlightPath} fill={`url(#${gradientId})`} />}
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         <Path
           d={createLine(clipPoints(referencePoints, sharp)) ?? ''}

@@ -3,6 +3,7 @@ import { Icon } from '@Components/Icon';
 import { Column, Row } from '@Components/Stack';
 import { Caption } from '@Components/Text';
 import { CONTROL_HEIGHT, RADIUS } from '@Constants/layout';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -24,6 +25,7 @@ export function Field({ label, error, fill, children }: FieldFrameProps) {
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Row gap={5} align="flex-start">

@@ -39,7 +39,7 @@ function Countdown({ session }: { session: ActiveSession }) {
       <Text
         role="timer"
         preset={size < LARGE_TIMER_RING_SIZE ? 'display' : 'timer'}
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
       >
         {text}
       </Text>

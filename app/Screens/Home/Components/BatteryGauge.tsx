@@ -1,7 +1,7 @@
 import { ProgressRing } from '@Components/Charts/ProgressRing';
 import { Caption } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
-import { COMPACT_FONT_SCALE, MOTION_MS } from '@Constants/layout';
+import { MOTION_MS } from '@Constants/layout';
 import { TEXT_PRESETS } from '@Constants/typography';
 import { useOpenSheet, useTheme } from '@Contexts/contexts';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { AnimatedRollingNumber } from 'react-native-animated-rolling-numbers';
 import { BatterySheet } from './BatterySheet';
 
 const ROLL_ANIMATION = { duration: MOTION_MS };
-const DIGIT_PROPS = { maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+const DIGIT_PROPS = { allowFontScaling: false };
 
 export function BatteryGauge({ value }: { value: number }) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function BatteryGauge({ value }: { value: number }) {
           <AnimatedRollingNumber
             value={value}
             spinningAnimationConfig={ROLL_ANIMATION}
-            textProps={DIGIT_PROPS}
+            numberTextProps={DIGIT_PROPS}
             textStyle={[TEXT_PRESETS.display, styles.digit, { color: colors.text }]}
           />
         </View>

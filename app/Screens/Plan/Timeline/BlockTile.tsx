@@ -86,7 +86,10 @@ export const BlockTile = memo(function BlockTile({
   });
   const liftedStyle = isLifted && {
     zIndex: 1,
-    boxShadow: `0 0 0 2px ${isRefused ? tones.red.fill : tone.fill}, 0 8px 20px ${colors.shadow}`,
+    outlineStyle: 'solid' as const,
+    outlineWidth: 2,
+    outlineColor: isRefused ? tones.red.fill : tone.fill,
+    boxShadow: `0 8px 20px ${colors.shadow}`,
   };
 
   function runTimeAction({ nativeEvent }: AccessibilityActionEvent) {

@@ -12,6 +12,7 @@ import { useAppContext, useTheme } from '@Contexts/contexts';
 import { MEASUREMENT_DURATION_MS } from '@Domain/Pulse/measurement';
 import type { PulseFrame } from '@Domain/Pulse/pulseFrame';
 import { SECOND_MS } from '@Domain/Time/units';
+import { useAnnouncement } from '@Hooks/useAnnouncement';
 import { useCardContentWidth, useIsNarrow } from '@Hooks/useContentWidth';
 import { useKeepAwake } from '@Hooks/useKeepAwake';
 import type { FrameSourceProps } from '@Services/PulseCamera';
@@ -64,6 +65,7 @@ export function PulseMeasurement({ onComplete, onFailure, onCancel }: PulseMeasu
   const measuringHint = isSignalWeak ? 'weak' : 'measuring';
   const hint = isMeasuring ? measuringHint : phase;
   useKeepAwake();
+  useAnnouncement(t(`pulse.hints.${hint}.title`));
   return (
     <Screen
       title={t('pulse.title')}

@@ -18,11 +18,8 @@ import { useRunAction } from '@Hooks/useRunAction';
 import { getBlockViewTitle } from '@Locales/blockText';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
 import { readTimeline } from '@UseCases/Plan/readTimeline';
-import {
-  canCarryOver,
-  returnBlocksToTasks,
-  sendBlocksToTomorrow,
-} from '@UseCases/Shutdown/closeDay';
+import { canCarryOver, returnBlocksToTasks } from '@UseCases/Shutdown/carryOver';
+import { sendBlocksToTomorrow } from '@UseCases/Shutdown/closeDay';
 import { useTranslation } from 'react-i18next';
 
 /** Lists the day's blocks to tick, and sends the unfinished work to tomorrow or to the task list. */

@@ -13,9 +13,12 @@ import { useRunAction } from '@Hooks/useRunAction';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { addTasks } from '@UseCases/Tasks/editTasks';
 import { clamp } from 'es-toolkit';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
+/** About how many characters fit on one line of the field. */
+const LINE_LENGTH = 24;
 
 /** Adds a task on each Return and keeps the keyboard open. A pasted list adds a task per line. */
 export function RapidEntry() {
@@ -26,6 +29,7 @@ export function RapidEntry() {
   const openSheet = useOpenSheet();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
+  const savedText = useRef('');
   const titleCount = parseTaskList(text).length;
 
   usePreventRemove(titleCount > 0, ({ data }) =>
@@ -48,12 +52,16 @@ export function RapidEntry() {
         titles.map((title) => ({ ...TASK_DEFAULTS, title })),
       );
       context.device.playHaptic('success');
+      savedText.current = submittedText.endsWith('\n') ? submittedText : '';
       setText('');
     });
   }
 
   // The field is multiline so that a pasted list keeps its lines. Return therefore arrives as text.
-  function changeText(changedText: string) {
+  function changeText(nativeText: string) {
+    // The native field ignores being cleared if another key arrived first, and sends saved text again.
+    if (!nativeText.startsWith(savedText.current)) savedText.current = '';
+    const changedText = nativeText.slice(savedText.current.length);
     const isReturn = changedText.endsWith('\n') && changedText.length > text.length;
     setError(undefined);
     setText(isReturn ? changedText.trimEnd() : changedText);
@@ -67,7 +75,7 @@ export function RapidEntry() {
         multiline
         isLabelInline
         label={t('tasks.quickAdd')}
-        numberOfLines={clamp(titleCount, 1, 5)}
+        numberOfLines={clamp(Math.max(titleCount, Math.ceil(text.length / LINE_LENGTH)), 1, 5)}
         value={text}
         error={error}
         onChange={changeText}
