@@ -32,8 +32,10 @@ export async function openStore(keyValueStorage: KeyValueStorage) {
     whitelist: [focusSlice.name, flagsSlice.name],
     timeout: 0,
   };
+  // Inside the `configureStore` call, the state type would be inferred as `any`.
+  const reducer = persistReducer(persistConfig, rootReducer);
   const store = configureStore({
-    reducer: persistReducer(persistConfig, rootReducer),
+    reducer,
     // The actions of redux-persist carry functions.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ serializableCheck: false, immutableCheck: false }),
