@@ -127,6 +127,31 @@ test('a due low-demand task is not left to the afternoon', async () => {
   expect(listTimeRanges(context, 'Expenses')[0]).toMatch(/^1[01]:/);
 });
 
+test('of two tasks that do not both fit their due date, the more important is planned today', async () => {
+  const context = await createTestContext();
+  saveRatings(context, 1);
+  const fields = { demand: 'high', durationMin: 120, dueDate: TOMORROW } as const;
+  addTask(context, 'Slides', fields);
+  addTask(context, 'Report', { ...fields, priority: 'high' });
+
+  rebuildDay(context);
+
+  expect(readUnplacedReasons(context)).toEqual({ Slides: 'overBudget' });
+});
+
+test.each(['low', 'med'] as const)(
+  'an overdue task of %s demand precedes undated ones',
+  async (demand) => {
+    const context = await createTestContext();
+    range(6).forEach((index) => addTask(context, `Task ${index}`));
+    addTask(context, 'Call', { demand, dueDate: '2027-01-11' });
+
+    rebuildDay(context);
+
+    expect(listTimeRanges(context, 'Call')).toEqual(['09:00-09:30']);
+  },
+);
+
 test('a task over 120 minutes is split into parts, numbered in time order', async () => {
   const context = await createTestContext();
   addTask(context, 'Report', { durationMin: 180 });

@@ -4,12 +4,12 @@ import type { Task } from '@Domain/Tasks/task';
 import { countUncoveredMin } from '@Domain/Tasks/taskMinutes';
 import { sortTasks } from '@Domain/Tasks/taskOrder';
 import { listDates, type LocalDate, shiftDate } from '@Domain/Time/localDate';
-import { groupBy, partition } from 'es-toolkit';
+import { groupBy, partition, sortBy } from 'es-toolkit';
 
 import type { PlanningDay } from './planningDay';
 import { calculateHighDemandBudgetMin, DEFAULT_READINESS_SCORE } from './readiness';
 
-/** The minutes that one task can expect on a later day. */
+/** The minutes that the due tasks of one time window can expect on a later day. */
 const DAILY_ALLOWANCE_MIN = calculateHighDemandBudgetMin(DEFAULT_READINESS_SCORE);
 /** Even with one work day a week, the longest task fits in this many days. */
 const LOOKAHEAD_DAY_COUNT = 21;
@@ -40,14 +40,33 @@ export function canPlanOnDate(
   return dueDate < firstPlannableDate || (earliestDate !== null && dueDate < earliestDate);
 }
 
-function mustStartNow(
-  { dueDate }: Task,
-  unplannedMin: number,
-  laterDates: LocalDate[],
-  lastDate: LocalDate,
-): boolean {
-  if (dueDate === null || dueDate > lastDate) return false;
-  return unplannedMin > laterDates.filter((date) => date <= dueDate).length * DAILY_ALLOWANCE_MIN;
+/**
+ * Assigns the allowance of the later days to tasks, earliest due date first, and returns those that
+ * exceed it. Within a due date the least important task is deferred first.
+ */
+function selectRequiredTasks(
+  day: PlanningDay,
+  sortedTasks: Task[],
+  getUnplannedMin: (task: Task) => number,
+): Set<Task> {
+  const lastDate = shiftDate(day.frame.date, LOOKAHEAD_DAY_COUNT);
+  const laterDates = listDates({ firstDate: shiftDate(day.frame.date, 1), lastDate });
+  const datesByWindow = {
+    freeTime: laterDates,
+    workHours: laterDates.filter((date) => isWorkDay(day.settings, date)),
+  };
+  const deferredMinByWindow = { freeTime: 0, workHours: 0 };
+  const requiredTasks = new Set<Task>();
+  const datedTasks = sortedTasks.flatMap((task) =>
+    task.dueDate !== null && task.dueDate <= lastDate ? { task, dueDate: task.dueDate } : [],
+  );
+  for (const { task, dueDate } of sortBy(datedTasks.reverse(), ['dueDate'])) {
+    const dayCount = datesByWindow[task.timeWindow].filter((date) => date <= dueDate).length;
+    const dueMin = deferredMinByWindow[task.timeWindow] + getUnplannedMin(task);
+    if (dueMin > dayCount * DAILY_ALLOWANCE_MIN) requiredTasks.add(task);
+    else deferredMinByWindow[task.timeWindow] = dueMin;
+  }
+  return requiredTasks;
 }
 
 /** Returns the tasks that the day may take, required ones first. */
@@ -56,24 +75,17 @@ export function listEligibleTasks(day: PlanningDay): EligibleTask[] {
     (block) => reservesMinutes(day, block),
   );
   const blocksByTask = groupBy(reservingBlocks, ({ taskId }) => taskId ?? '');
-  const lastDate = shiftDate(day.frame.date, LOOKAHEAD_DAY_COUNT);
-  const laterDates = listDates({ firstDate: shiftDate(day.frame.date, 1), lastDate });
-  const datesByWindow = {
-    freeTime: laterDates,
-    workHours: laterDates.filter((date) => isWorkDay(day.settings, date)),
-  };
-
-  const eligibleTasks = sortTasks(
+  const getUnplannedMin = (task: Task) => countUncoveredMin(task, blocksByTask[task.id] ?? []);
+  const tasks = sortTasks(
     day.openTasks.filter((task) => canPlanOnDate(task, day.frame.date, day.firstPlannableDate)),
-  )
-    .map((task) => {
-      const unplannedMin = countUncoveredMin(task, blocksByTask[task.id] ?? []);
-      return {
-        task,
-        unplannedMin,
-        isRequired: mustStartNow(task, unplannedMin, datesByWindow[task.timeWindow], lastDate),
-      };
-    })
+  );
+  const requiredTasks = selectRequiredTasks(day, tasks, getUnplannedMin);
+  const eligibleTasks = tasks
+    .map((task) => ({
+      task,
+      unplannedMin: getUnplannedMin(task),
+      isRequired: requiredTasks.has(task),
+    }))
     .filter(({ unplannedMin }) => unplannedMin > 0);
   return partition(eligibleTasks, ({ isRequired }) => isRequired).flat();
 }

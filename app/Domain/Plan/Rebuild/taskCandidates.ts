@@ -59,6 +59,8 @@ function admitPart(
   if (chosenGap === undefined) return 'noGap';
   if (durationMin > capacityMin) return 'dayFull';
 
+  const isOverdue = task.dueDate !== null && task.dueDate < day.frame.date;
+  const overdueStartMin = isOverdue && !isHighDemand ? window.start : undefined;
   capacity[task.timeWindow] -= durationMin;
   if (isHighDemand) capacity.highDemand -= durationMin;
   selection.reservations.push({ start: chosenGap.start, end: chosenGap.start + durationMin });
@@ -70,7 +72,7 @@ function admitPart(
     isRequired,
     preferredStartMin: followsClock
       ? Math.max(windows.freeTimeStartMin, chosenGap.start)
-      : undefined,
+      : overdueStartMin,
     reason: followsClock && window === windows.freeTime ? 'freeTime' : undefined,
   });
   return durationMin;
