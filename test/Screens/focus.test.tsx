@@ -71,3 +71,13 @@ test('a completed session offers to tick its block', async () => {
     focusSessions: [{ status: 'completed', actualMin: 30 }],
   });
 });
+
+test('a session that ended early offers to tick its block', async () => {
+  const context = await startBlockSession();
+  await pressControl('Abandon');
+  await pressControl('End session');
+
+  await pressControl('Mark the block as done');
+
+  expect(readDayRecords(context).blocks).toMatchObject([{ done: true }]);
+});

@@ -6,10 +6,14 @@ import {
   toFocusSession,
 } from '@Domain/Focus/activeSession';
 import { focusSessionSchema } from '@Domain/Focus/focusSession';
+import { HOUR_MS } from '@Domain/Time/units';
 import { focusSlice } from '@Store/focusSlice';
 import { type AppContext, commitChanges } from '@UseCases/context';
 import { getToday } from '@UseCases/Day/currentDay';
 import { recalculateScoresOf } from '@UseCases/Scores/recalculateScores';
+
+/** A longer pause ends the session once its day is over. */
+const MAX_PAUSE_MS = 3 * HOUR_MS;
 
 export function getActiveSession(context: AppContext): ActiveSession | null {
   return context.store.getState().focus.activeSession;
@@ -37,16 +41,19 @@ export function startFocusSession(
   );
 }
 
-/** Records the session: as completed if its time has run out, otherwise as abandoned. */
-export function endFocusSession(context: AppContext): void {
-  const activeSession = getActiveSession(context);
-  if (activeSession === null) return;
-  const session = toFocusSession(activeSession, context.clock.getNowMs());
+function recordSession(context: AppContext, activeSession: ActiveSession, endMs: number): void {
+  const session = toFocusSession(activeSession, endMs);
   commitChanges(context, () => {
     focusSessionRepository.save(context.database, session);
     recalculateScoresOf(context, [session]);
   });
   context.store.dispatch(focusSlice.actions.showSummary(session));
+}
+
+/** Records the session: as completed if its time has run out, otherwise as abandoned. */
+export function endFocusSession(context: AppContext): void {
+  const session = getActiveSession(context);
+  if (session !== null) recordSession(context, session, context.clock.getNowMs());
 }
 
 export function setFocusPaused(context: AppContext, isPaused: boolean): void {
@@ -60,7 +67,15 @@ export function setFocusPaused(context: AppContext, isPaused: boolean): void {
     );
 }
 
-/** Completes a running session that has run out, or else banks its elapsed time. */
+/**
+ * Completes a running session that has run out, or else banks its elapsed time. A session of an
+ * earlier date that has been paused for `MAX_PAUSE_MS` is abandoned at the start of the pause.
+ */
 export function settleFocusSession(context: AppContext): void {
-  if (getActiveSession(context)?.isPaused === false) setFocusPaused(context, false);
+  const session = getActiveSession(context);
+  if (session === null) return;
+  if (!session.isPaused) return setFocusPaused(context, false);
+  const pausedMs = context.clock.getNowMs() - session.checkpointMs;
+  if (pausedMs >= MAX_PAUSE_MS && session.date < getToday(context))
+    recordSession(context, session, session.checkpointMs);
 }

@@ -82,6 +82,29 @@ test('a pause of many hours neither counts nor completes the session', async () 
   expect(getRemainingMin(context)).toBe(10);
 });
 
+test('a session still paused on the next day is abandoned at the start of its pause', async () => {
+  const context = await startSessionAt('10:00');
+  setClock(context, '10:10');
+  setFocusPaused(context, true);
+  setClock(context, '07:00', TOMORROW);
+
+  settleFocusSession(context);
+
+  expect(listSessions(context)).toMatchObject([
+    { status: 'abandoned', actualMin: 10, date: TODAY, end: `${TODAY}T09:10:00.000Z` },
+  ]);
+});
+
+test('a short pause across midnight keeps the session', async () => {
+  const context = await startSessionAt('23:50');
+  setFocusPaused(context, true);
+  setClock(context, '00:15', TOMORROW);
+
+  settleFocusSession(context);
+
+  expect(getRemainingMin(context)).toBe(25);
+});
+
 test('a session across midnight counts for the date on which it started', async () => {
   const context = await startSessionAt('23:50');
   setClock(context, '00:15', TOMORROW);

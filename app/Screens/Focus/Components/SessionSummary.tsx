@@ -28,7 +28,7 @@ export function SessionSummary({ session }: { session: FocusSession }) {
   const block = useQuery(findBlock, session.date, session.blockId);
   const isNarrow = useIsNarrow();
   const isCompleted = session.status === 'completed';
-  const offersTick = isCompleted && block !== null && isOpen(block);
+  const offersTick = block !== null && isOpen(block);
   const closeSummary = () => store.dispatch(focusSlice.actions.closeSummary());
   return (
     <Screen>
