@@ -1,6 +1,7 @@
 import type { Settings } from '@Domain/Settings/settings';
-import { type DayFrame, getClockTimeInstantMs } from '@Domain/Time/dayFrame';
+import { type DayFrame, getClockTimeInstantMs, isBeforeMidSleep } from '@Domain/Time/dayFrame';
 import { floorToStep } from '@Domain/Time/rounding';
+import { toDayMinute } from '@Domain/Time/timeZone';
 import { HOUR_MS, MINUTE_MS } from '@Domain/Time/units';
 import { partition, sumBy } from 'es-toolkit';
 
@@ -17,11 +18,13 @@ interface IntakeTotals {
   hasLateCaffeine: boolean;
 }
 
-/** The whole minute of the cutoff is still on time. */
+/** Caffeine is late from the minute after the cutoff until the middle of usual sleep. */
 export function isLateCaffeine(log: IntakeLog, budget: IntakeBudget, frame: DayFrame): boolean {
+  if (log.kind !== 'caffeine') return false;
+  const loggedMs = floorToStep(Date.parse(log.ts), MINUTE_MS);
   return (
-    log.kind === 'caffeine' &&
-    floorToStep(Date.parse(log.ts), MINUTE_MS) > getClockTimeInstantMs(frame, budget.caffeineCutoff)
+    isBeforeMidSleep(frame, toDayMinute(frame, loggedMs)) ||
+    loggedMs > getClockTimeInstantMs(frame, budget.caffeineCutoff)
   );
 }
 

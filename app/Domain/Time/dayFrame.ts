@@ -63,6 +63,12 @@ export function isLateEvening(frame: DayFrame, minute: number): boolean {
   return minute >= frame.bedtimeMin - LATE_EVENING_MIN;
 }
 
+/** Whether `minute` lies between the start of the day and the middle of usual sleep. */
+export function isBeforeMidSleep(frame: DayFrame, minute: number): boolean {
+  const midSleepMin = Math.floor((frame.bedtimeMin - DAY_MIN + frame.wakeMin) / 2);
+  return frame.startMin <= minute && minute < midSleepMin;
+}
+
 export function getFrameIntervalMs(frame: DayFrame): Interval {
   return { start: toInstantMs(frame, frame.startMin), end: toInstantMs(frame, frame.endMin) };
 }

@@ -20,6 +20,16 @@ test.each([
   expect(logIntake(context, COFFEE).isLate).toBe(expected);
 });
 
+test.each([
+  ['00:20', true],
+  ['02:59', true],
+  ['03:00', false],
+])('with sleep 23:00–07:00, a coffee at %s is late: %s', async (time, expected) => {
+  const context = await createTestContext({ time: `${TODAY}T${time}` });
+
+  expect(logIntake(context, COFFEE).isLate).toBe(expected);
+});
+
 test('water is never late', async () => {
   const context = await createTestContext({ time: `${TODAY}T20:00` });
 
