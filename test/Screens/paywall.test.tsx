@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { isAutopilotActive } from '@UseCases/Autopilot/runAutopilot';
 
 import type { BillingScenario } from '../../dev/billing.fake';
 import { createTestContext } from '../support/createTestContext';
@@ -100,4 +101,14 @@ test('a premium user is offered no purchase', async () => {
 
   expect(screen.getByText('Premium is active')).toBeOnTheScreen();
   expect(screen.queryByText('Start free trial')).toBeNull();
+});
+
+test('Autopilot is on after a purchase from its switch', async () => {
+  const context = await createTestContext();
+  await renderApp(context, 'Autopilot');
+  await pressControl('Keep my day planned', 'switch');
+
+  await pressControl('Start free trial');
+
+  expect(isAutopilotActive(context)).toBe(true);
 });

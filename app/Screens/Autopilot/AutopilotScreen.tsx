@@ -41,10 +41,11 @@ export function AutopilotScreen() {
   const checkTime = formatMinute(getIntegrityCheckMin(useQuery(getDayFrame)));
 
   function toggleAutopilot(autopilot: boolean) {
-    if (!hasAutopilot) return navigation.navigate('Paywall', { source: 'autopilot' });
     return runAction((context) => {
+      // Without premium the setting is stored too, and takes effect when a purchase succeeds.
       updateSettings(context, { autopilot });
-      runAutopilot(context);
+      if (hasAutopilot) runAutopilot(context);
+      else navigation.navigate('Paywall', { source: 'autopilot' });
     });
   }
 
