@@ -1,4 +1,5 @@
 import { showToast } from '@Components/Toast';
+import { CATEGORIES } from '@Constants/categories';
 import type { Block, BlockStatus } from '@Domain/Plan/block';
 import type { PlanEdit } from '@Domain/Plan/dayPlan';
 import type { LocalDate } from '@Domain/Time/localDate';
@@ -6,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { TabParams } from '@Routes/routeParams';
 import { startFocusSession } from '@UseCases/Focus/controlSession';
 import { getBlockFocusMin } from '@UseCases/Focus/readFocusDay';
+import { explainUnchangedPlan } from '@UseCases/Plan/explainUnchangedPlan';
 import { undoPlanEdit } from '@UseCases/Plan/planEdit';
 import { rebuildDay, type RebuildOptions } from '@UseCases/Plan/rebuildDay';
 import { setBlockStatus } from '@UseCases/Plan/setBlockStatus';
@@ -14,6 +16,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useRunAction } from './useRunAction';
 import { useShowUndoToast } from './useShowUndoToast';
+
+interface RebuildPlanOptions extends RebuildOptions {
+  /** Replaces the toast of a rebuild that changes no block. */
+  unchangedMessage?: string;
+}
 
 /** The plan actions that several screens offer. */
 export function usePlanActions() {
@@ -37,12 +44,18 @@ export function usePlanActions() {
     announceEdit,
 
     /** Rebuilds `requestedDate` and shows the result. */
-    rebuildPlan: (requestedDate: LocalDate, options?: RebuildOptions) =>
+    rebuildPlan: (
+      requestedDate: LocalDate,
+      { unchangedMessage, ...options }: RebuildPlanOptions = {},
+    ) =>
       runAction((context) => {
         const { date, edit } = rebuildDay(context, requestedDate, options);
         if (date !== requestedDate) announceEdit(t('plan.toasts.plannedTomorrow'), edit);
         else if (isEqual(edit.before.blocks, edit.after.blocks))
-          showToast({ message: t('plan.toasts.unchanged') });
+          showToast({
+            message: unchangedMessage ?? t(`plan.toasts.${explainUnchangedPlan(context, date)}`),
+            category: CATEGORIES.information,
+          });
         else announceEdit(t('plan.toasts.rebuilt'), edit);
         openTab('Plan', { date });
       }),

@@ -10,6 +10,8 @@ interface FlagsState {
   /** The time of the last Health sync in which every day succeeded. */
   lastHealthSyncMs: number | null;
   lastIntegrityCheckDate: LocalDate | null;
+  /** The date that was last finished in Day Shutdown. */
+  lastClosedDate: LocalDate | null;
 }
 
 const initialState: FlagsState = {
@@ -17,6 +19,7 @@ const initialState: FlagsState = {
   lastExportMs: null,
   lastHealthSyncMs: null,
   lastIntegrityCheckDate: null,
+  lastClosedDate: null,
 };
 
 export const flagsSlice = createSlice({

@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { saveCheckIn } from '@UseCases/CheckIn/saveCheckIn';
+import { startExperiment } from '@UseCases/Experiments/editExperiments';
+import { rebuildDay } from '@UseCases/Plan/rebuildDay';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
 
-import { createTestContext } from '../support/createTestContext';
+import { createTestContext, TODAY } from '../support/createTestContext';
+import { EXPERIMENT_FIELDS } from '../support/dataRecords';
 import { CHECK_IN, setDatabaseReadOnly } from '../support/dayFixtures';
-import { fillField, getControl, pressControl, renderApp } from '../support/renderApp';
+import { applyChange, fillField, getControl, pressControl, renderApp } from '../support/renderApp';
 
 async function openSavedCheckIn(settings = { healthLinked: false }) {
   const context = await createTestContext({ settings });
@@ -59,6 +62,32 @@ test('hours slept can be entered without Health sleep', async () => {
   await pressControl('Save only');
 
   expect(readDayRecords(context).recovery.checkIn?.sleepMin).toBe(420);
+});
+
+test('a sleep experiment unfolds hours slept without selecting a value', async () => {
+  const context = await openSavedCheckIn();
+  await applyChange(() =>
+    startExperiment(context, {
+      ...EXPERIMENT_FIELDS,
+      change: 'Tea only',
+      metric: 'sleepMin',
+      start: TODAY,
+    }),
+  );
+  expect(screen.getByText('Hours slept')).toBeOnTheScreen();
+
+  await pressControl('Save only');
+
+  expect(readDayRecords(context).recovery.checkIn?.sleepMin).toBeNull();
+});
+
+test('a rebuild that changes nothing confirms the check-in', async () => {
+  const context = await openSavedCheckIn();
+  await applyChange(() => rebuildDay(context));
+
+  await pressControl('Rebuild plan');
+
+  expect(screen.getByText('Check-in saved. Your plan stays the same.')).toBeOnTheScreen();
 });
 
 test('hours slept are not offered with Health sleep', async () => {

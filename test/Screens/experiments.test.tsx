@@ -34,3 +34,11 @@ test('a finished experiment without records says that it has too little data', a
 
   expect(screen.getByText('Too little data to tell')).toBeOnTheScreen();
 });
+
+test('the form warns about a baseline with too few days', async () => {
+  await renderApp(await createTestContext(), 'Experiments');
+
+  await pressControl('No coffee after noon');
+
+  expect(screen.getByText('Too few days to compare with')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { readTimeline } from '@UseCases/Plan/readTimeline';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
 import { range } from 'es-toolkit';
 
@@ -10,6 +11,7 @@ import {
   setDatabaseReadOnly,
   storeBlocks,
 } from '../support/dayFixtures';
+import { addBlock, addMeetings, addTask, sumPlannedMin } from '../support/planFixtures';
 import { applyChange, getControl, pressControl, renderApp } from '../support/renderApp';
 
 /** It is 08:00, and one high-demand block runs from 08:00 to 10:00. */
@@ -106,4 +108,42 @@ test('the signal about water opens the water sheet', async () => {
   await pressControl('You are behind on water');
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('250');
+});
+
+test('the signal about a meeting over a running block rebuilds the day', async () => {
+  const context = await renderHome();
+  await applyChange(() => setClock(context, '08:30'));
+  await applyChange(() => addMeetings(context, '08:30-09:30'));
+
+  await pressControl('1 block collides with your calendar.');
+
+  expect(readTimeline(context, TODAY).collisionCount).toBe(0);
+});
+
+test('Up next shows a calendar event', async () => {
+  const context = await renderHome();
+
+  await applyChange(() => addMeetings(context, '11:00-12:00'));
+
+  expect(screen.getByText('Meeting')).toBeOnTheScreen();
+});
+
+test('a day with only a routine offers Rebuild while tasks are open', async () => {
+  const context = await createTestContext();
+  addBlock(context, 'Gym', '18:00-19:00', { weekdays: [2] });
+  addTask(context, 'Report');
+  await renderApp(context);
+
+  await pressControl('Rebuild day');
+
+  expect(sumPlannedMin(context, 'Report')).toBe(30);
+});
+
+test('a finished day shows as closed', async () => {
+  await renderApp(await createTestContext({ time: `${TODAY}T21:30` }), 'Shutdown');
+
+  await pressControl('Finish the day');
+
+  expect(screen.getByText('Today is closed')).toBeOnTheScreen();
+  expect(screen.queryByText(/close the day/i)).toBeNull();
 });

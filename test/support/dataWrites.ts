@@ -40,7 +40,7 @@ import { setBlockStatus } from '@UseCases/Plan/setBlockStatus';
 import { replaceEntitlement } from '@UseCases/Premium/entitlementCache';
 import { deletePulseReading, logPulse } from '@UseCases/Pulse/pulseReadings';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
-import { returnBlocksToTasks, sendBlocksToTomorrow } from '@UseCases/Shutdown/closeDay';
+import { carryOverBlocks, returnBlocksToTasks } from '@UseCases/Shutdown/carryOver';
 import { completeTask, reopenTask } from '@UseCases/Tasks/completeTask';
 import { deleteTask, restoreTask } from '@UseCases/Tasks/deleteTask';
 import { addTasks, postponeTask, updateTask } from '@UseCases/Tasks/editTasks';
@@ -137,9 +137,7 @@ export const WRITE_SCENARIOS: Record<string, WriteScenario> = {
   'setBlockStatus, habit': withBlock('Read', (context, block) =>
     setBlockStatus(context, block, 'open'),
   ),
-  sendBlocksToTomorrow: withBlock(TASK_TITLE, (context, block) =>
-    sendBlocksToTomorrow(context, [block]),
-  ),
+  carryOverBlocks: withBlock(TASK_TITLE, (context, block) => carryOverBlocks(context, [block])),
   returnBlocksToTasks: withBlock('Lunch', (context, block) =>
     returnBlocksToTasks(context, [block]),
   ),

@@ -15,6 +15,14 @@ export const experimentInputSchema = z.object({
 });
 export type ExperimentInput = z.infer<typeof experimentInputSchema>;
 
+/** The fields that determine which values are compared. */
+export const comparisonSchema = experimentInputSchema.pick({
+  metric: true,
+  start: true,
+  days: true,
+});
+export type Comparison = z.infer<typeof comparisonSchema>;
+
 export const experimentSchema = experimentInputSchema.extend({
   id: idSchema,
   status: z.enum(['running', 'done', 'cancelled']),
@@ -22,6 +30,6 @@ export const experimentSchema = experimentInputSchema.extend({
 export type Experiment = z.infer<typeof experimentSchema>;
 
 /** Returns the experiment's days preceded by an equally long baseline. */
-export function getComparisonRange({ start, days }: ExperimentInput): DateRange {
+export function getComparisonRange({ start, days }: Comparison): DateRange {
   return { firstDate: shiftDate(start, -days), lastDate: shiftDate(start, days - 1) };
 }

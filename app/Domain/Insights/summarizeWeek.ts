@@ -30,12 +30,15 @@ function roundAverage(series: DailyValue[]): number | null {
   return average === null ? null : Math.round(average);
 }
 
+/** Counts no day after `lastDate`. The habits of `unfinishedDate` count only once ticked. */
 export function summarizeWeek(
   { range, scores, habits, habitLogs }: WeekRecords,
-  today: LocalDate,
+  lastDate: LocalDate,
+  unfinishedDate: LocalDate,
 ): WeekSummary {
   const dates = listDates(range);
-  const pastScores = scores.filter(({ date }) => date <= today);
+  const pastDates = dates.filter((date) => date <= lastDate);
+  const pastScores = scores.filter(({ date }) => date <= lastDate);
   const integrityByDay = createScoreSeries(dates, pastScores, 'integrity');
   return {
     range,
@@ -43,7 +46,7 @@ export function summarizeWeek(
     integrityByDay,
     bodyBattery: roundAverage(createScoreSeries(dates, pastScores, 'bodyBattery')),
     integrity: roundAverage(integrityByDay),
-    habitPercent: calculateCompletionPercent(habits, habitLogs, dates, today),
+    habitPercent: calculateCompletionPercent(habits, habitLogs, pastDates, unfinishedDate),
     focusMin: sumBy(pastScores, ({ focusMin }) => focusMin),
     bestDay:
       maxBy(

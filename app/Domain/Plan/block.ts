@@ -163,6 +163,11 @@ export function isMissed(block: Block, nowMs: number): boolean {
   return getWorkKey(block) !== null && isOpen(block) && !block.replanned && hasEnded(block, nowMs);
 }
 
+/** A past appointment counts without a tick, because it is not planned again. */
+export function usesHighDemandBudget(block: Block, nowMs: number): boolean {
+  return block.demand === 'high' && !block.skipped && !block.replanned && !isMissed(block, nowMs);
+}
+
 export function isWorkType(type: BlockType): boolean {
   return type === 'deep' || type === 'shallow';
 }

@@ -10,6 +10,10 @@ const unplacedTaskSchema = z.object({
 });
 export type UnplacedTask = z.infer<typeof unplacedTaskSchema>;
 
+export function isOutsideWorkHours(reason: UnplacedTask['reason']): boolean {
+  return reason === 'dayOff' || reason === 'afterWork';
+}
+
 const rebuildSummarySchema = z.object({
   cause: z.enum(['shortNight', 'lowHrv', 'lowReadiness', 'highReadiness', 'steady', 'unknown']),
   /** Required items pushed the day beyond its high-demand budget or its work limit. */

@@ -3,7 +3,14 @@ import { type DayFrame, getFrameIntervalMs } from '@Domain/Time/dayFrame';
 import { containsPoint, hasOverlap } from '@Domain/Time/interval';
 import { sortBy } from 'es-toolkit';
 
-import { type Block, createBlockTimes, getDurationMin, getIntervalMs } from './block';
+import {
+  type Block,
+  createBlockTimes,
+  getDurationMin,
+  getIntervalMs,
+  hasEnded,
+  isOpen,
+} from './block';
 
 export type Obstacle =
   | { kind: 'lockedBlock' | 'doneBlock' | 'otherDayBlock'; block: Block }
@@ -21,12 +28,21 @@ export interface DaySchedule {
   events: CalendarEvent[];
 }
 
-export function findCollidingEvent(
-  block: Block,
-  events: CalendarEvent[],
-): CalendarEvent | undefined {
+function findCollidingEvent(block: Block, events: CalendarEvent[]): CalendarEvent | undefined {
   const interval = getIntervalMs(block);
   return events.find(({ startMs, endMs }) => hasOverlap(interval, { start: startMs, end: endMs }));
+}
+
+/** Whether a rebuild should move `block`, even while it runs, away from an unfinished event. */
+export function hasCollision(block: Block, events: CalendarEvent[], nowMs: number): boolean {
+  if (block.locked || block.routineId !== null || !isOpen(block) || hasEnded(block, nowMs))
+    return false;
+  const remainingEvents = events.filter(({ endMs }) => endMs > nowMs);
+  return findCollidingEvent(block, remainingEvents) !== undefined;
+}
+
+export function countCollisions(blocks: Block[], events: CalendarEvent[], nowMs: number): number {
+  return blocks.filter((block) => hasCollision(block, events, nowMs)).length;
 }
 
 function findShiftObstacle(block: Block, frame: DayFrame): Obstacle | null {

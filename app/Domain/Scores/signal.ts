@@ -1,6 +1,8 @@
-import { calculateIntakeTotals } from '@Domain/Intake/intakeTotals';
+import type { CalendarEvent } from '@Domain/Calendar/calendarEvent';
+import { calculateIntakeTotals, isLateCaffeine } from '@Domain/Intake/intakeTotals';
 import { isOpen } from '@Domain/Plan/block';
 import { countNewlyMissed, type RebuildSummary } from '@Domain/Plan/dayPlan';
+import { countCollisions } from '@Domain/Plan/placeBlock';
 import { isLateEvening, resolveClockTime } from '@Domain/Time/dayFrame';
 import { containsPoint, type Interval } from '@Domain/Time/interval';
 import { toDayMinute } from '@Domain/Time/timeZone';
@@ -17,11 +19,13 @@ const RECOVERY_WARNING_MIN = 3 * HOUR_MIN;
 const CAFFEINE_WARNING_MS = 2 * HOUR_MS;
 
 export type SignalName =
+  | 'collision'
   | 'lateCaffeine'
   | 'overCap'
   | 'lowHrv'
   | 'shortSleep'
   | 'sleepTime'
+  | 'dayClosed'
   | 'windDown'
   | 'missedBlocks'
   | 'lowBattery'
@@ -37,6 +41,8 @@ interface SignalInput {
   day: DayRecords;
   nowMs: number;
   summary: RebuildSummary | null;
+  events: CalendarEvent[];
+  isClosed: boolean;
   peak: Interval;
   dip: Interval | null;
 }
@@ -46,31 +52,35 @@ function selectFirstMatch(rules: [SignalName, boolean][]): SignalName {
 }
 
 /** Picks Home's line: the first rule that applies, with warnings before tips. */
-export function selectSignal({ day, nowMs, summary, peak, dip }: SignalInput): SignalName {
+export function selectSignal(input: SignalInput): SignalName {
+  const { day, nowMs, summary, events, isClosed, peak, dip } = input;
   const { frame, goals, recovery, blocks, intakeLogs } = day;
   const nowMin = toDayMinute(frame, nowMs);
   const isWithinHourBefore = (minute: number) => nowMin >= minute - HOUR_MIN && nowMin < minute;
   const intake = calculateIntakeTotals(intakeLogs, goals, frame);
   const battery = calculateBodyBattery(recovery, blocks, nowMs);
-  const hadRecentCaffeine = intakeLogs.some(
+  const recentCaffeineLogs = intakeLogs.filter(
     ({ kind, ts }) => kind === 'caffeine' && nowMs - Date.parse(ts) < CAFFEINE_WARNING_MS,
   );
   const isNight = nowMin >= frame.bedtimeMin || nowMin < frame.wakeMin - 2 * HOUR_MIN;
-  const isDaytime = !isNight && !isLateEvening(frame, nowMin);
+  const isDaytime = !isNight && !isClosed && !isLateEvening(frame, nowMin);
   const isMorning = !isNight && nowMin < frame.wakeMin + RECOVERY_WARNING_MIN;
+  const isInEvent = events.some(({ startMs, endMs }) => startMs <= nowMs && nowMs < endMs);
   const dayShare = (nowMin - frame.wakeMin) / (frame.bedtimeMin - frame.wakeMin);
 
   return selectFirstMatch([
-    ['lateCaffeine', hadRecentCaffeine && intake.hasLateCaffeine],
-    ['overCap', hadRecentCaffeine && intake.isOverCap],
+    ['collision', isDaytime && countCollisions(blocks, events, nowMs) > 0],
+    ['lateCaffeine', recentCaffeineLogs.some((log) => isLateCaffeine(log, goals, frame))],
+    ['overCap', recentCaffeineLogs.length > 0 && intake.isOverCap],
     ['lowHrv', isMorning && hasLowHrv(recovery)],
     ['shortSleep', isMorning && hasShortSleep(recovery)],
     ['missedBlocks', isDaytime && countNewlyMissed(blocks, summary, nowMs) > 0],
     ['lowBattery', isDaytime && battery.currentValue < LOW_BATTERY_THRESHOLD],
     ['sleepTime', isNight],
+    ['dayClosed', isClosed],
     ['windDown', isLateEvening(frame, nowMin)],
-    ['peakSoon', isWithinHourBefore(peak.start)],
-    ['peakNow', containsPoint(peak, nowMin)],
+    ['peakSoon', !isInEvent && isWithinHourBefore(peak.start)],
+    ['peakNow', !isInEvent && containsPoint(peak, nowMin)],
     [
       'lastCoffee',
       intake.caffeineMg > 0 &&

@@ -1,4 +1,6 @@
 import { DEMANDS } from '@Domain/Plan/demand';
+import { isWorkDay, type Settings } from '@Domain/Settings/settings';
+import type { LocalDate } from '@Domain/Time/localDate';
 import {
   idSchema,
   localDateSchema,
@@ -46,3 +48,8 @@ export const TASK_DEFAULTS: Omit<TaskInput, 'title'> = {
   earliestDate: null,
   timeWindow: 'workHours',
 };
+
+/** A task that is added on a day off is for free time. */
+export function getTaskDefaults(settings: Settings, date: LocalDate): typeof TASK_DEFAULTS {
+  return { ...TASK_DEFAULTS, timeWindow: isWorkDay(settings, date) ? 'workHours' : 'freeTime' };
+}

@@ -1,5 +1,6 @@
 import { Button, IconButton } from '@Components/Button';
 import { commonStyles } from '@Components/commonStyles';
+import { ChipField } from '@Components/Fields/ChoiceFields';
 import { DurationField } from '@Components/Fields/DurationField';
 import { RatingField } from '@Components/Fields/RatingField';
 import { TextField } from '@Components/Fields/TextField';
@@ -25,10 +26,13 @@ import { runAutopilot } from '@UseCases/Autopilot/runAutopilot';
 import { saveCheckIn } from '@UseCases/CheckIn/saveCheckIn';
 import type { AppContext } from '@UseCases/context';
 import { getToday } from '@UseCases/Day/currentDay';
+import { isSleepExperimentRunning } from '@UseCases/Experiments/readExperiments';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+const SLEEP_PRESETS_MIN = [5, 6, 7, 8, 9].map((hours) => hours * HOUR_MIN);
 
 function HealthTags({ health }: { health: HealthDaily }) {
   const { t } = useTranslation();
@@ -52,6 +56,20 @@ function HealthTags({ health }: { health: HealthDaily }) {
 
 function SleepField({ value, onChange }: FieldProps<number | null>) {
   const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const isMeasured = useQuery(isSleepExperimentRunning);
+  if (value === null && isMeasured)
+    return (
+      <ChipField<number | null>
+        label={t('checkIn.hoursSlept')}
+        value={value}
+        onChange={onChange}
+        choices={SLEEP_PRESETS_MIN.map((minutes) => ({
+          value: minutes,
+          label: formatDuration(minutes),
+        }))}
+      />
+    );
   if (value === null)
     return (
       <Button
@@ -108,7 +126,8 @@ export function CheckInScreen() {
       runAction(async (context) => {
         saveCheckIn(context, input);
         isSaved.current = true;
-        if (shouldRebuild) await rebuildPlan(getToday(context));
+        if (shouldRebuild)
+          await rebuildPlan(getToday(context), { unchangedMessage: t('checkIn.planUnchanged') });
         else navigation.goBack();
         runAutopilot(context);
       }),

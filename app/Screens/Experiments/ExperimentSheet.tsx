@@ -2,17 +2,21 @@ import { Button } from '@Components/Button';
 import { SegmentedField } from '@Components/Fields/ChoiceFields';
 import { DateField } from '@Components/Fields/PickerFields';
 import { NumberField, TextField } from '@Components/Fields/TextField';
+import { Notice } from '@Components/Notice';
 import { Sheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
+import { CATEGORIES } from '@Constants/categories';
+import { MIN_PERIOD_VALUE_COUNT } from '@Domain/Insights/comparePeriods';
 import {
   EXPERIMENT_METRICS,
   type ExperimentInput,
   experimentInputSchema,
 } from '@Domain/Insights/experiment';
-import { useToday } from '@Hooks/useQuery';
+import { useQuery, useToday } from '@Hooks/useQuery';
 import { useSubmitSheet } from '@Hooks/useSubmitSheet';
 import { useValidatedForm } from '@Hooks/useValidatedForm';
 import { startExperiment } from '@UseCases/Experiments/editExperiments';
+import { isBaselineTooShort } from '@UseCases/Experiments/readExperiments';
 import { useTranslation } from 'react-i18next';
 
 export function ExperimentSheet({ template }: { template?: Partial<ExperimentInput> }) {
@@ -26,6 +30,8 @@ export function ExperimentSheet({ template }: { template?: Partial<ExperimentInp
     days: 14,
     ...template,
   });
+  const { metric, start, days } = form.values;
+  const hasShortBaseline = useQuery(isBaselineTooShort, metric, start, days);
   const submitExperiment = useSubmitSheet(form, startExperiment);
   return (
     <Sheet
@@ -54,6 +60,13 @@ export function ExperimentSheet({ template }: { template?: Partial<ExperimentInp
         <DateField fill label={t('block.start')} {...form.bindField('start')} />
         <NumberField fill label={t('experiments.days')} suffix="7–28" {...form.bindField('days')} />
       </Row>
+      {hasShortBaseline && (
+        <Notice
+          category={CATEGORIES.warning}
+          title={t('experiments.shortBaseline')}
+          message={t('experiments.shortBaselineHint', { dayCount: MIN_PERIOD_VALUE_COUNT })}
+        />
+      )}
     </Sheet>
   );
 }

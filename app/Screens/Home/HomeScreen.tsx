@@ -51,7 +51,8 @@ export function HomeScreen() {
   const overview = useQuery(readTodayOverview);
   const { frame, nowMin, recovery, phase } = overview;
   const refreshControl = useRefreshControl();
-  const isCheckInDue = recovery.checkIn === null && (phase !== 'lateEvening' || !overview.hasPlan);
+  const isDayOver = phase === 'closed' || (phase === 'lateEvening' && overview.hasPlan);
+  const isCheckInDue = recovery.checkIn === null && !isDayOver;
 
   return (
     <Screen
@@ -80,7 +81,7 @@ export function HomeScreen() {
         action={{ label: t('intake.title'), onPress: () => navigation.navigate('Intake') }}
       />
       <QuickLog overview={overview} />
-      <UpNext date={frame.date} nowMin={nowMin} phase={phase} views={overview.nextBlocks} />
+      <UpNext date={frame.date} nowMin={nowMin} phase={phase} items={overview.nextItems} />
       {!isCheckInDue && <CheckInRow checkIn={recovery.checkIn} />}
     </Screen>
   );

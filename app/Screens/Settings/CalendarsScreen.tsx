@@ -13,6 +13,7 @@ import type { DeviceCalendar } from '@Services/CalendarSource';
 import { useAppSelector } from '@Store/store';
 import {
   fetchCalendarChoices,
+  linkCalendars,
   selectCalendars,
   syncCalendar,
 } from '@UseCases/Calendar/syncCalendar';
@@ -70,7 +71,7 @@ function CalendarsContent() {
     granted: retry,
     undetermined: {
       label: t('calendars.link'),
-      onPress: () => runAction(({ calendar }) => calendar.requestPermission()).then(reloadQuery),
+      onPress: () => runAction(linkCalendars).then(reloadQuery),
     },
     denied: {
       label: t('common.openSettings'),

@@ -16,14 +16,14 @@ import { calculateIntegrity, sumFocusMin } from '@Domain/Scores/integrity';
 import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import { useLeaveScreen } from '@Hooks/useLeaveScreen';
 import { usePlanActions } from '@Hooks/usePlanActions';
-import { useQuery } from '@Hooks/useQuery';
+import { useQuery, useToday } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
 import { logMood } from '@UseCases/CheckIn/logMood';
 import type { AppContext } from '@UseCases/context';
 import { readTimeline } from '@UseCases/Plan/readTimeline';
 import { rebuildDay } from '@UseCases/Plan/rebuildDay';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
-import { getShutdownDate } from '@UseCases/Shutdown/closeDay';
+import { closeDay, getShutdownDate } from '@UseCases/Shutdown/closeDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,6 +31,10 @@ import { StyleSheet, View } from 'react-native';
 import { DayReview } from './Components/DayReview';
 
 const PREVIEW_BLOCK_COUNT = 4;
+const PLAN_LABELS = {
+  today: { build: 'shutdown.planToday', rebuild: 'shutdown.replanToday' },
+  tomorrow: { build: 'shutdown.planTomorrow', rebuild: 'shutdown.replanTomorrow' },
+} as const;
 
 function readDayScores(context: AppContext, date: LocalDate) {
   const day = readDayRecords(context, date);
@@ -42,15 +46,16 @@ function readDayScores(context: AppContext, date: LocalDate) {
   };
 }
 
-function TomorrowPreview({ date }: { date: LocalDate }) {
+function NextDayPreview({ date }: { date: LocalDate }) {
   const { t } = useTranslation();
   const runAction = useRunAction();
   const { announceEdit } = usePlanActions();
   const { views, summary } = useQuery(readTimeline, date);
+  const day = useToday() === date ? 'today' : 'tomorrow';
   const hiddenCount = views.length - PREVIEW_BLOCK_COUNT;
   return (
     <>
-      <SectionHeader title={t('common.tomorrow')} />
+      <SectionHeader title={t(`common.${day}`)} />
       {views.length > 0 && (
         <ListCard>
           {views.slice(0, PREVIEW_BLOCK_COUNT).map((view) => (
@@ -66,10 +71,10 @@ function TomorrowPreview({ date }: { date: LocalDate }) {
       <Button
         variant="secondary"
         icon="sync"
-        label={t(summary ? 'shutdown.replanTomorrow' : 'shutdown.planTomorrow')}
+        label={t(summary ? PLAN_LABELS[day].rebuild : PLAN_LABELS[day].build)}
         onPress={() =>
           runAction((context) =>
-            announceEdit(t('shutdown.tomorrowPlanned'), rebuildDay(context, date).edit),
+            announceEdit(t(`shutdown.${day}Planned`), rebuildDay(context, date).edit),
           )
         }
       />
@@ -85,11 +90,16 @@ export function ShutdownScreen() {
   const leaveScreen = useLeaveScreen();
   const [date] = useState(() => getShutdownDate(context));
   const [energy, setEnergy] = useState<number | null>(null);
+  const isPast = date < useToday();
   const scores = useQuery(readDayScores, date);
 
   function finishDay() {
     if (energy !== null) logMood(context, { mood: null, energy });
-    showToast({ message: t('shutdown.finished'), category: CATEGORIES.shutdown });
+    closeDay(context, date);
+    showToast({
+      message: t(isPast ? 'shutdown.finishedYesterday' : 'shutdown.finished'),
+      category: CATEGORIES.shutdown,
+    });
     leaveScreen();
   }
 
@@ -116,7 +126,7 @@ export function ShutdownScreen() {
       <Disclaimer />
       <DayReview date={date} />
       <RatingField scale="energy" value={energy} onChange={setEnergy} />
-      <TomorrowPreview date={shiftDate(date, 1)} />
+      <NextDayPreview date={shiftDate(date, 1)} />
     </Screen>
   );
 }

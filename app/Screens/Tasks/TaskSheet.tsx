@@ -13,19 +13,18 @@ import {
   MIN_TASK_MIN,
   PRIORITIES,
   type Task,
-  TASK_DEFAULTS,
   taskInputSchema,
   TIME_WINDOWS,
 } from '@Domain/Tasks/task';
 import { usePlanActions } from '@Hooks/usePlanActions';
-import { useToday } from '@Hooks/useQuery';
+import { useQuery, useToday } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
 import { useShowUndoToast } from '@Hooks/useShowUndoToast';
 import { useSubmitSheet } from '@Hooks/useSubmitSheet';
 import { useValidatedForm } from '@Hooks/useValidatedForm';
 import type { AppContext } from '@UseCases/context';
 import { deleteTask, restoreTask } from '@UseCases/Tasks/deleteTask';
-import { addTasks, updateTask } from '@UseCases/Tasks/editTasks';
+import { addTasks, readTaskDefaults, updateTask } from '@UseCases/Tasks/editTasks';
 import { useTranslation } from 'react-i18next';
 
 /** Edits `task`, or adds a task without it. */
@@ -36,9 +35,10 @@ export function TaskSheet({ task }: { task?: Task }) {
   const { closeSheet } = useCurrentSheet();
   const { rebuildPlan } = usePlanActions();
   const today = useToday();
+  const taskDefaults = useQuery(readTaskDefaults);
   const earliestDate = task?.earliestDate && task.earliestDate > today ? task.earliestDate : null;
   const form = useValidatedForm(taskInputSchema, {
-    ...TASK_DEFAULTS,
+    ...taskDefaults,
     title: '',
     ...task,
     earliestDate,

@@ -16,14 +16,19 @@ import { useNavigation } from '@react-navigation/native';
 import { describeExperimentProgress } from '@Screens/Experiments/describeProgress';
 import { shareWeekImage } from '@UseCases/Data/shareFiles';
 import { findRunningExperiment } from '@UseCases/Experiments/readExperiments';
-import { readWeeklyReview, type WeeklyReview } from '@UseCases/Insights/readWeeklyReview';
+import {
+  getInitialWeeksAgo,
+  readWeeklyReview,
+  type WeeklyReview,
+} from '@UseCases/Insights/readWeeklyReview';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WEEK_FIGURES, WeekCard } from './Components/WeekCard';
 
-function Highlights({ review: { week, previousWeek, bestDaySleepMin } }: { review: WeeklyReview }) {
+function Highlights({ review }: { review: WeeklyReview }) {
+  const { week, finishedDays, previousWeek, bestDaySleepMin } = review;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const experimentView = useQuery(findRunningExperiment);
@@ -31,7 +36,7 @@ function Highlights({ review: { week, previousWeek, bestDaySleepMin } }: { revie
   const { bestDay } = week;
   const changes = joinDetails(
     WEEK_FIGURES.map((figure) => {
-      const [current, previous] = [week[figure], previousWeek[figure]];
+      const [current, previous] = [finishedDays[figure], previousWeek[figure]];
       return (
         current !== null &&
         previous !== null &&
@@ -75,7 +80,7 @@ export function WeeklyReviewScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isBusy, runBusyAction } = useBusyAction();
-  const [weeksAgo, setWeeksAgo] = useState(0);
+  const [weeksAgo, setWeeksAgo] = useState(useQuery(getInitialWeeksAgo));
   const review = useQuery(readWeeklyReview, weeksAgo);
   const cardRef = useRef<View>(null);
   const { colors } = useTheme();

@@ -43,6 +43,14 @@ export async function selectCalendars(context: AppContext, calendarIds: string[]
   await syncCalendar(context);
 }
 
+/** Requests calendar access, and selects every calendar when it is granted. */
+export async function linkCalendars(context: AppContext): Promise<void> {
+  await context.calendar.requestPermission();
+  const { permission, calendars } = await fetchCalendarChoices(context);
+  const calendarIds = calendars.map(({ id }) => id);
+  if (permission === 'granted') await selectCalendars(context, calendarIds);
+}
+
 export async function fetchCalendarChoices({ calendar }: AppContext) {
   const permission = await calendar.getPermission();
   return { permission, calendars: permission === 'granted' ? await calendar.listCalendars() : [] };

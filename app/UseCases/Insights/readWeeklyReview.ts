@@ -3,12 +3,18 @@ import { habitLogRepository } from '@Database/Repositories/habitLogRepository';
 import { habitRepository } from '@Database/Repositories/habitRepository';
 import { summarizeWeek, type WeekSummary } from '@Domain/Insights/summarizeWeek';
 import { getSleepMin } from '@Domain/Scores/recovery';
-import { getWeekRange, type LocalDate, shiftDate } from '@Domain/Time/localDate';
+import { getWeekday, getWeekRange, type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import type { AppContext } from '@UseCases/context';
 import { getToday } from '@UseCases/Day/currentDay';
 import { listReadOnlyHabits } from '@UseCases/Habits/habitAccess';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
+import { isDayClosed } from '@UseCases/Shutdown/closeDay';
 import { differenceBy } from 'es-toolkit';
+
+function getFirstUnfinishedDate(context: AppContext): LocalDate {
+  const today = getToday(context);
+  return isDayClosed(context, today) ? shiftDate(today, 1) : today;
+}
 
 /** Summarises the week that contains `date`, counting no day after `lastCountedDate`. */
 function readWeek(context: AppContext, date: LocalDate, lastCountedDate: LocalDate): WeekSummary {
@@ -25,19 +31,28 @@ function readWeek(context: AppContext, date: LocalDate, lastCountedDate: LocalDa
     habits: differenceBy(habitRepository.listAll(database), uncountedHabits, ({ id }) => id),
     habitLogs,
   };
-  return summarizeWeek(records, lastCountedDate);
+  return summarizeWeek(records, lastCountedDate, getFirstUnfinishedDate(context));
 }
 
-/** The current week is compared with the same weekdays of the week before. */
+/** Returns 1 on the first day of a week if the previous week has data, otherwise 0. */
+export function getInitialWeeksAgo(context: AppContext): number {
+  const today = getToday(context);
+  const isFirstDay = getWeekday(today) === context.device.getRegionalPreferences().firstWeekday;
+  return isFirstDay && readWeek(context, shiftDate(today, -1), today).hasData ? 1 : 0;
+}
+
+/** The finished days of the current week are compared with the same weekdays of the week before. */
 export function readWeeklyReview(context: AppContext, weeksAgo: number) {
   const today = getToday(context);
   const date = shiftDate(today, -7 * weeksAgo);
-  const previousDate = shiftDate(date, -7);
+  const lastFinishedDate = shiftDate(getFirstUnfinishedDate(context), -1);
   const week = readWeek(context, date, today);
+  const finishedDays = readWeek(context, date, lastFinishedDate);
   const firstScoreDate = dailyScoreRepository.findFirstDate(context.database);
   return {
-    week,
-    previousWeek: readWeek(context, previousDate, weeksAgo === 0 ? previousDate : today),
+    week: { ...week, integrity: finishedDays.integrity ?? week.integrity },
+    finishedDays,
+    previousWeek: readWeek(context, shiftDate(date, -7), shiftDate(lastFinishedDate, -7)),
     bestDaySleepMin:
       week.bestDay && getSleepMin(readDayRecords(context, week.bestDay.date).recovery),
     hasEarlierWeek: firstScoreDate !== null && firstScoreDate < week.range.firstDate,

@@ -7,7 +7,6 @@ import {
 } from '@Domain/Plan/block';
 import type { PlanEdit } from '@Domain/Plan/dayPlan';
 import { findFreeInterval } from '@Domain/Plan/findFreeInterval';
-import type { LocalDate } from '@Domain/Time/localDate';
 import { toInstantMs } from '@Domain/Time/timeZone';
 import { getBlockTitle } from '@Locales/blockText';
 import type { AppContext } from '@UseCases/context';
@@ -19,14 +18,15 @@ import { readSchedule } from './readSchedule';
 import { writePlacedBlock } from './saveBlock';
 import { PlacementError } from './writeBlocks';
 
-/** Stores a copy in the first gap of `date` from the block's clock time, inside the caller's transaction. */
-export function writeBlockCopy(context: AppContext, block: Block, date: LocalDate): void {
+/** Stores a copy in the first gap from the block's time, inside the caller's transaction. */
+function writeBlockCopy(context: AppContext, block: Block): void {
+  const { date } = block;
   const schedule = readSchedule(context, date);
   const { frame } = schedule;
   const durationMin = getDurationMin(block);
   const earliestStartMin =
     date === getToday(context) ? Math.max(frame.wakeMin, getNowMin(context)) : frame.wakeMin;
-  const { start } = getMinuteInterval({ ...frame, date: block.date }, block);
+  const { start } = getMinuteInterval(frame, block);
   const interval = findFreeInterval(
     schedule,
     durationMin,
@@ -52,5 +52,5 @@ export function duplicateBlock(context: AppContext, block: Block): PlanEdit {
     titleKey: null,
     taskId: null,
   };
-  return commitPlanEdit(context, [block.date], () => writeBlockCopy(context, copy, block.date));
+  return commitPlanEdit(context, [block.date], () => writeBlockCopy(context, copy));
 }

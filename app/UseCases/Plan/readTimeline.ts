@@ -5,10 +5,11 @@ import {
   hasEnded,
   isOpen,
   toMinuteInterval,
+  usesHighDemandBudget,
 } from '@Domain/Plan/block';
 import { countNewlyMissed } from '@Domain/Plan/dayPlan';
-import { findCollidingEvent } from '@Domain/Plan/placeBlock';
-import { isFixed } from '@Domain/Plan/Rebuild/planningDay';
+import { countCollisions } from '@Domain/Plan/placeBlock';
+import { countsAsPlanned } from '@Domain/Scores/integrity';
 import { hasOverlap } from '@Domain/Time/interval';
 import { getSingleDateRange, type LocalDate } from '@Domain/Time/localDate';
 import { getBlockTitle } from '@Locales/blockText';
@@ -26,7 +27,7 @@ export function readTimeline(context: AppContext, date: LocalDate) {
   const { frame, blocks, adjacentBlocks, events } = schedule;
   const views = describeBlocks(context, frame, blocks);
   const { summary } = readDayPlan(context, date);
-  const countedBlocks = blocks.filter(({ replanned }) => !replanned);
+  const countedBlocks = blocks.filter(countsAsPlanned);
   const busyTimes = [
     ...events.map(({ id, title, startMs, endMs }) => ({
       id,
@@ -49,16 +50,15 @@ export function readTimeline(context: AppContext, date: LocalDate) {
     isPast: date < getToday(context),
     summary,
     deepWorkMin: sumBy(
-      countedBlocks.filter(({ demand, skipped }) => demand === 'high' && !skipped),
+      blocks.filter((block) => usesHighDemandBudget(block, nowMs)),
       getDurationMin,
     ),
+    /** The blocks that Integrity counts. */
     blockCount: countedBlocks.length,
     doneCount: countedBlocks.filter(({ done }) => done).length,
     missedCount: countNewlyMissed(blocks, summary, nowMs),
     /** The blocks under a calendar event that a rebuild can move. */
-    collisionCount: blocks.filter(
-      (block) => !isFixed(block, nowMs) && findCollidingEvent(block, events),
-    ).length,
+    collisionCount: countCollisions(blocks, events, nowMs),
   };
 }
 

@@ -4,7 +4,7 @@ import { taskRepository } from '@Database/Repositories/taskRepository';
 import { listDueHabits } from '@Domain/Habits/habit';
 import type { DayPlan, PlanEdit } from '@Domain/Plan/dayPlan';
 import { buildDayPlan } from '@Domain/Plan/Rebuild/buildDayPlan';
-import { getFirstPlannableDate } from '@Domain/Plan/Rebuild/rebuildInput';
+import { getFirstPlannableDate, type RebuildInput } from '@Domain/Plan/Rebuild/rebuildInput';
 import type { LocalDate } from '@Domain/Time/localDate';
 import type { AppContext } from '@UseCases/context';
 import { getDayFrame, getToday } from '@UseCases/Day/currentDay';
@@ -18,7 +18,9 @@ import { commitPlanEdit } from './planEdit';
 import { readDayPlan, readSchedule } from './readSchedule';
 import { listTaskIds, replaceBlocks, trimTaskBlocks } from './writeBlocks';
 
-export type RebuildOptions = Partial<Pick<DayPlan, 'includesWorkTasks'>>;
+export type RebuildOptions = Partial<
+  Pick<DayPlan, 'includesWorkTasks'> & Pick<RebuildInput, 'keepsUserBlocks'>
+>;
 
 export function readFirstPlannableDate(context: AppContext): LocalDate {
   return getFirstPlannableDate(getDayFrame(context), context.clock.getNowMs());
@@ -28,13 +30,13 @@ export function readFirstPlannableDate(context: AppContext): LocalDate {
 export function writeRebuiltDay(
   context: AppContext,
   date: LocalDate,
-  options: RebuildOptions = {},
+  { keepsUserBlocks, ...dayPlanOptions }: RebuildOptions = {},
 ): void {
   const { database } = context;
   const schedule = readSchedule(context, date);
   const { recovery, habitLogs } = readDayRecords(context, date);
   const settings = readSettings(context);
-  const dayPlan = { ...readDayPlan(context, date), ...options };
+  const dayPlan = { ...readDayPlan(context, date), ...dayPlanOptions };
   const otherTaskBlocks = blockRepository
     .listByOpenTasks(database)
     .filter((block) => block.date !== date);
@@ -47,6 +49,7 @@ export function writeRebuiltDay(
     firstPlannableDate: readFirstPlannableDate(context),
     settings,
     dayPlan,
+    keepsUserBlocks,
     recovery,
     curve: readEnergyForecast(context, date).curve,
     openTasks: taskRepository.listOpen(database),

@@ -13,6 +13,7 @@ import { isEqual, pick } from 'es-toolkit';
 
 import { toBlockInput } from './blockDefaults';
 import { recordRemoval } from './deleteBlock';
+import { removeDisplacedBlocks, replanDisplacedBlocks } from './displaceBlocks';
 import { commitPlanEdit } from './planEdit';
 import { readSchedule } from './readSchedule';
 import { replaceBlocks, requireRoom, trimTaskBlocks } from './writeBlocks';
@@ -20,12 +21,26 @@ import { endSeries, type RoutineScope, startRoutine } from './writeRoutines';
 
 const TIME_FIELDS = ['date', 'startTime', 'endTime'] as const;
 
+function hasSameTimes(original: Block | null, block: Block): boolean {
+  return original?.start === block.start && original.end === block.end;
+}
+
 /** Stores `block` in place of `original`, shifting the blocks that are in its way. */
 export function writePlacedBlock(context: AppContext, original: Block | null, block: Block): void {
-  const keepsTime = original?.start === block.start && original.end === block.end;
-  const shiftedBlocks = keepsTime ? [] : requireRoom(block, readSchedule(context, block.date));
+  const shiftedBlocks = hasSameTimes(original, block)
+    ? []
+    : requireRoom(block, readSchedule(context, block.date));
   replaceBlocks(context, original ? [original] : [], [block, ...shiftedBlocks]);
   trimTaskBlocks(context, block.taskId);
+}
+
+/** Unlike a drag, a save is never refused because of generated blocks. */
+function writeSavedBlock(context: AppContext, original: Block | null, block: Block): void {
+  const displacedBlocks = hasSameTimes(original, block)
+    ? []
+    : removeDisplacedBlocks(context, block);
+  writePlacedBlock(context, original, block);
+  replanDisplacedBlocks(context, displacedBlocks);
 }
 
 function getInputFields(context: AppContext, input: BlockInput) {
@@ -48,7 +63,7 @@ function writeNewBlock(
     id: context.generateId(),
     source: 'user',
   };
-  writePlacedBlock(context, null, block);
+  writeSavedBlock(context, null, block);
 }
 
 function writeEditedBlock(context: AppContext, original: Block, input: BlockInput): void {
@@ -69,7 +84,7 @@ function writeEditedBlock(context: AppContext, original: Block, input: BlockInpu
   // After travel or a change of sleep times, unchanged clock times can resolve to other instants.
   const keepsTime = isEqual(pick(input, TIME_FIELDS), pick(originalInput, TIME_FIELDS));
   const keptTimes = keepsTime ? pick(original, ['start', 'end']) : {};
-  writePlacedBlock(context, original, {
+  writeSavedBlock(context, original, {
     ...markAsEdited(original),
     ...getInputFields(context, input),
     ...keptTimes,

@@ -6,10 +6,11 @@ import { createOccurrence, getSeriesId, occursOn, type Routine } from '@Domain/P
 import { countMinutesBetween } from '@Domain/Time/clockTime';
 import { type DateRange, listDates, type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import type { AppContext } from '@UseCases/context';
-import { getUpcomingRange } from '@UseCases/Day/currentDay';
+import { getDayFrame, getUpcomingRange } from '@UseCases/Day/currentDay';
 import { recalculateScores, recalculateScoresOf } from '@UseCases/Scores/recalculateScores';
 import { partition, pick } from 'es-toolkit';
 
+import { removeDisplacedBlocks, replanDisplacedBlocks } from './displaceBlocks';
 import { readSchedule } from './readSchedule';
 import { replaceBlocks, requireRoom } from './writeBlocks';
 
@@ -39,15 +40,17 @@ export function startRoutine(
     excludedDates,
   };
   const range = getAffectedRange(context, input.date);
-  const shiftedBlocks = listDates(range)
+  const occurrences = listDates(range)
     .filter((date) => occursOn(routine, date))
-    .flatMap((date) => {
-      // One meeting on one date is no reason to refuse a whole routine.
-      const schedule = { ...readSchedule(context, date), events: [] };
-      return requireRoom(createOccurrence(routine, schedule.frame), schedule);
-    });
+    .map((date) => createOccurrence(routine, getDayFrame(context, date)));
+  const displacedBlocks = occurrences.flatMap((block) => removeDisplacedBlocks(context, block));
+  // One meeting on one date is no reason to refuse a whole routine.
+  const shiftedBlocks = occurrences.flatMap((block) =>
+    requireRoom(block, { ...readSchedule(context, block.date), events: [] }),
+  );
   shiftedBlocks.forEach((block) => blockRepository.save(context.database, block));
   routineRepository.save(context.database, routine);
+  replanDisplacedBlocks(context, displacedBlocks);
   recalculateScores(context, range);
 }
 

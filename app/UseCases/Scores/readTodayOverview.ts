@@ -1,7 +1,8 @@
 import { moodLogRepository } from '@Database/Repositories/moodLogRepository';
 import { calculateIntakeTotals } from '@Domain/Intake/intakeTotals';
-import { hasEnded, isOpen } from '@Domain/Plan/block';
+import { isOpen } from '@Domain/Plan/block';
 import { countNewlyMissed } from '@Domain/Plan/dayPlan';
+import { countCollisions } from '@Domain/Plan/placeBlock';
 import { calculateBodyBattery } from '@Domain/Scores/bodyBattery';
 import type { DayRecords } from '@Domain/Scores/dayRecords';
 import { calculateIntegrity, countsAsPlanned, sumFocusMin } from '@Domain/Scores/integrity';
@@ -13,19 +14,22 @@ import { MINUTE_MS } from '@Domain/Time/units';
 import type { AppContext } from '@UseCases/context';
 import { getNowMin } from '@UseCases/Day/currentDay';
 import { readEnergyForecast } from '@UseCases/Energy/readEnergyForecast';
-import { describeBlocks } from '@UseCases/Plan/describeBlocks';
+import { listNextItems } from '@UseCases/Plan/listNextItems';
 import { readDayPlan } from '@UseCases/Plan/readSchedule';
 import { listPulseReadings } from '@UseCases/Pulse/pulseReadings';
+import { isDayClosed } from '@UseCases/Shutdown/closeDay';
+import { countOpenTasks } from '@UseCases/Tasks/readTaskGroups';
 import { sortBy } from 'es-toolkit';
 
 import { readDayRecords } from './readDayRecords';
 
-const NEXT_BLOCK_COUNT = 3;
-
-/** Says why no block is left, for Home's empty state. */
-function getDayPhase({ blocks, frame }: DayRecords, nowMin: number) {
-  if (isLateEvening(frame, nowMin)) return 'lateEvening';
-  if (blocks.length === 0) return 'noPlan';
+/** Selects the next step that Home offers. */
+function readDayPhase(context: AppContext, { blocks, frame }: DayRecords) {
+  if (isDayClosed(context, frame.date)) return 'closed';
+  if (isLateEvening(frame, getNowMin(context))) return 'lateEvening';
+  const isBuilt = blocks.length > 0 && readDayPlan(context, frame.date).summary !== null;
+  if (!isBuilt && countOpenTasks(context) > 0) return 'noPlan';
+  if (blocks.length === 0) return 'noTasks';
   const dueBlocks = blocks.filter((block) => countsAsPlanned(block) || block.habitId !== null);
   return dueBlocks.some(({ done }) => done) && !dueBlocks.some(isOpen) ? 'allDone' : 'nothingLeft';
 }
@@ -50,6 +54,8 @@ export function readTodayOverview(context: AppContext) {
   const nowMin = getNowMin(context);
   const forecast = readEnergyForecast(context, frame.date);
   const { summary } = readDayPlan(context, frame.date);
+  const events = context.store.getState().device.calendarEvents;
+  const isClosed = isDayClosed(context, frame.date);
   return {
     frame,
     nowMin,
@@ -57,18 +63,17 @@ export function readTodayOverview(context: AppContext) {
     recovery,
     forecast,
     missedCount: countNewlyMissed(blocks, summary, nowMs),
+    collisionCount: countCollisions(blocks, events, nowMs),
     hasPlan: day.hasPlan,
     battery: calculateBodyBattery(recovery, blocks, floorToStep(nowMs, MINUTE_MS)),
     integrity: calculateIntegrity(day),
     focusMin: sumFocusMin(day),
     intake: calculateIntakeTotals(day.intakeLogs, goals, frame),
-    signal: selectSignal({ day, nowMs, summary, ...forecast.curve }),
+    signal: selectSignal({ day, nowMs, summary, events, isClosed, ...forecast.curve }),
     latestMood: readLatestMood(context, day),
     latestBpm: listPulseReadings(context, 1).at(0)?.bpm ?? null,
-    phase: getDayPhase(day, nowMin),
-    nextBlocks: describeBlocks(context, frame, blocks)
-      .filter(({ block }) => isOpen(block) && !hasEnded(block, nowMs))
-      .slice(0, NEXT_BLOCK_COUNT),
+    phase: readDayPhase(context, day),
+    nextItems: listNextItems(context, frame, blocks),
   } as const;
 }
 

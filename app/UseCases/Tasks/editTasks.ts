@@ -3,12 +3,17 @@ import { taskRepository } from '@Database/Repositories/taskRepository';
 import { type Block, hasEnded, isOpen } from '@Domain/Plan/block';
 import { canPlanOnDate } from '@Domain/Plan/Rebuild/eligibleTasks';
 import { getTaskContent } from '@Domain/Plan/Rebuild/taskCandidates';
-import { type Task, type TaskInput, taskInputSchema } from '@Domain/Tasks/task';
+import { getTaskDefaults, type Task, type TaskInput, taskInputSchema } from '@Domain/Tasks/task';
 import type { LocalDate } from '@Domain/Time/localDate';
 import { type AppContext, commitChanges } from '@UseCases/context';
-import { getNowTimestamp } from '@UseCases/Day/currentDay';
+import { getNowTimestamp, getToday } from '@UseCases/Day/currentDay';
 import { readFirstPlannableDate } from '@UseCases/Plan/rebuildDay';
 import { replaceBlocks, syncTaskCompletion, trimTaskBlocks } from '@UseCases/Plan/writeBlocks';
+import { readSettings } from '@UseCases/Settings/readSettings';
+
+export function readTaskDefaults(context: AppContext) {
+  return getTaskDefaults(readSettings(context), getToday(context));
+}
 
 export function createTask(context: AppContext, input: TaskInput): Task {
   return {
@@ -27,8 +32,8 @@ export function addTasks(context: AppContext, inputs: TaskInput[]): Task[] {
   return tasks;
 }
 
-/** Stores `task` and brings the blocks that are still ahead in line with it. */
-function writeTask(context: AppContext, task: Task): void {
+/** Stores `task` and updates its blocks that are still ahead, inside the caller's transaction. */
+export function writeTask(context: AppContext, task: Task): void {
   const nowMs = context.clock.getNowMs();
   const firstPlannableDate = readFirstPlannableDate(context);
   const updateBlock = (block: Block): Block[] => {

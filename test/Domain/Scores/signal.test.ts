@@ -1,10 +1,12 @@
 import type { DayRecords } from '@Domain/Scores/dayRecords';
 import { selectDaySignal, selectSignal, type SignalName } from '@Domain/Scores/signal';
 
+import { createCalendarEvent } from '../../fakes/createFakeCalendar';
 import { createBlock, getInstantMs } from '../../support/dayFixtures';
 import { createDayRecords, createIntakeLog, createRecovery } from './createDayRecords';
 
 type Records = Partial<DayRecords>;
+type InputOverrides = Partial<Parameters<typeof selectSignal>[0]>;
 
 const PEAK = { start: 10 * 60, end: 12.5 * 60 };
 const DIP = { start: 15 * 60, end: 16 * 60 };
@@ -21,9 +23,22 @@ const DRAINING_BLOCK = { blocks: [createBlock('07:00', 240)] };
 const DONE_BLOCK = { blocks: [createBlock('07:00', 60, { done: true })] };
 const NO_WATER = { intakeLogs: [] };
 
-function selectSignalAt(time: string, records: Records = {}, peak = PEAK): SignalName {
+function selectSignalAt(
+  time: string,
+  records: Records = {},
+  overrides: InputOverrides = {},
+): SignalName {
   const day = createDayRecords({ intakeLogs: [WATER_GOAL_LOG], ...records });
-  return selectSignal({ day, nowMs: getInstantMs(time), summary: null, peak, dip: DIP });
+  return selectSignal({
+    day,
+    nowMs: getInstantMs(time),
+    summary: null,
+    events: [],
+    isClosed: false,
+    peak: PEAK,
+    dip: DIP,
+    ...overrides,
+  });
 }
 
 test.each<[SignalName, string, string, Records]>([
@@ -105,10 +120,34 @@ test.each<[SignalName, SignalName, string, Records]>([
   expect(selectSignalAt(time, records)).toBe(expected);
 });
 
+test('an event over an unlocked block gives collision', () => {
+  const events = [createCalendarEvent('Meeting', getInstantMs('10:00'), 60)];
+
+  expect(selectSignalAt('10:15', { blocks: [createBlock('10:00', 60)] }, { events })).toBe(
+    'collision',
+  );
+});
+
+test.each(['09:30', '10:30'])('a running event suppresses the peak signal at %s', (time) => {
+  const events = [createCalendarEvent('Meeting', getInstantMs('09:00'), 120)];
+
+  expect(selectSignalAt(time, {}, { events })).toBe('steady');
+});
+
+test.each(['19:00', '21:30'])('a closed day gives dayClosed at %s', (time) => {
+  expect(selectSignalAt(time, MISSED_BLOCK, { isClosed: true })).toBe('dayClosed');
+});
+
+test('a morning coffee does not repeat the warning about one after midnight', () => {
+  const intakeLogs = ['00:20', '08:00'].map((time) => createIntakeLog('caffeine', 80, time));
+
+  expect(selectSignalAt('08:00', { intakeLogs })).toBe('steady');
+});
+
 test('peakNow precedes lastCoffee', () => {
   const peak = { start: 13 * 60, end: 15.5 * 60 };
 
-  expect(selectSignalAt('13:30', createCaffeineRecords(80, '07:00'), peak)).toBe('peakNow');
+  expect(selectSignalAt('13:30', createCaffeineRecords(80, '07:00'), { peak })).toBe('peakNow');
 });
 
 test.each<[SignalName, Records]>([

@@ -1,6 +1,7 @@
-import { selectCalendars, syncCalendar } from '@UseCases/Calendar/syncCalendar';
+import { linkCalendars, selectCalendars, syncCalendar } from '@UseCases/Calendar/syncCalendar';
 import { readTimeline } from '@UseCases/Plan/readTimeline';
 import { rebuildDay } from '@UseCases/Plan/rebuildDay';
+import { readSettings } from '@UseCases/Settings/readSettings';
 
 import { createTestContext, TODAY } from '../../support/createTestContext';
 import { addMeetings } from '../../support/planFixtures';
@@ -23,6 +24,14 @@ test.each(['isAllDay', 'isFree', 'isDeclined', 'isCancelled'])(
     expect(readTimeline(context, TODAY).busyTimes).toEqual([]);
   },
 );
+
+test('the first grant selects every calendar', async () => {
+  const context = await createTestContext();
+
+  await linkCalendars(context);
+
+  expect(readSettings(context).calendarIds).toEqual(['work', 'family']);
+});
 
 test('unlinking a calendar removes its events', async () => {
   const context = await linkMeeting();

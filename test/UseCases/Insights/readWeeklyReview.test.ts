@@ -2,9 +2,10 @@ import { MINUTE_MS } from '@Domain/Time/units';
 import { saveCheckIn } from '@UseCases/CheckIn/saveCheckIn';
 import { endFocusSession, startFocusSession } from '@UseCases/Focus/controlSession';
 import { addHabit, setHabitStatus } from '@UseCases/Habits/editHabits';
-import { readWeeklyReview } from '@UseCases/Insights/readWeeklyReview';
+import { getInitialWeeksAgo, readWeeklyReview } from '@UseCases/Insights/readWeeklyReview';
 import { rebuildDay } from '@UseCases/Plan/rebuildDay';
 import { replaceEntitlement } from '@UseCases/Premium/entitlementCache';
+import { closeDay } from '@UseCases/Shutdown/closeDay';
 
 import {
   createTestContext,
@@ -98,8 +99,43 @@ test('the current week is compared with the same weekdays of the week before', a
   recordFocus(context, '2027-01-05', 30);
   recordFocus(context, '2027-01-06', 120);
   recordFocus(context, TODAY, 60);
+  closeDay(context, TODAY);
 
   expect(readWeeklyReview(context, 0).previousWeek.focusMin).toBe(30);
+});
+
+test('an unfinished today is left out of the comparison in both weeks', async () => {
+  const context = await createTestContext();
+  for (const date of ['2027-01-04', '2027-01-05', '2027-01-11']) recordFocus(context, date, 60);
+  recordFocus(context, TODAY, 15);
+
+  expect(readWeeklyReview(context, 0)).toMatchObject({
+    finishedDays: { focusMin: 60 },
+    previousWeek: { focusMin: 60 },
+  });
+});
+
+test('an unfinished today does not lower the Integrity average', async () => {
+  const context = await createTestContext();
+  recordFocus(context, '2027-01-11', 120);
+  recordFocus(context, TODAY, 15);
+
+  const { week } = readWeeklyReview(context, 0);
+
+  expect(week.integrity).toBe(week.integrityByDay[0].value);
+});
+
+test.each([
+  ['2027-01-18', 1],
+  ['2027-01-19', 0],
+  ['2027-01-25', 0],
+])('with a record on 12 January, the review on %s opens %i weeks ago', async (date, expected) => {
+  const context = await createTestContext();
+  recordFocus(context, TODAY, 30);
+
+  context.clock.setLocalTime(`${date}T08:00`);
+
+  expect(getInitialWeeksAgo(context)).toBe(expected);
 });
 
 test('earlier weeks are offered back to the first record', async () => {

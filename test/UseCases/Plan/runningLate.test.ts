@@ -5,6 +5,7 @@ import { postponeTask } from '@UseCases/Tasks/editTasks';
 
 import { createTestContext, TODAY, TOMORROW } from '../../support/createTestContext';
 import {
+  addMeetings,
   addTask,
   getBlock,
   listTimeRanges,
@@ -77,6 +78,35 @@ test('a running block keeps its time', async () => {
   rebuildDay(context);
 
   expect(listTimeRanges(context, 'Lunch')).toEqual(['12:30-13:15']);
+});
+
+test.each([
+  ['12:30-13:30', '13:30-14:15'],
+  ['12:00-12:35', '12:30-13:15'],
+])('at 12:40 a meeting at %s leaves the running lunch at %s', async (meeting, expected) => {
+  const context = await createTestContext();
+  rebuildDay(context);
+  context.clock.setLocalTime(`${TODAY}T12:40`);
+  await addMeetings(context, meeting);
+
+  rebuildDay(context);
+
+  expect(listTimeRanges(context, 'Lunch')).toEqual([expected]);
+});
+
+test('missed blocks do not count as deep work', async () => {
+  const context = await createTestContext();
+  rebuildDay(context);
+
+  context.clock.setLocalTime(`${TODAY}T19:00`);
+
+  expect(readTimeline(context, TODAY).deepWorkMin).toBe(0);
+});
+
+test('the block count leaves out unticked suggestions', async () => {
+  const { context } = await missTask('23:00');
+
+  expect(readTimeline(context, TODAY)).toMatchObject({ doneCount: 0, blockCount: 1 });
 });
 
 test('a missed block counts as missed again when its replacement is removed', async () => {

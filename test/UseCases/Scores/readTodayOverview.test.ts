@@ -10,10 +10,17 @@ import { readTodayOverview } from '@UseCases/Scores/readTodayOverview';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
 import { addTasks } from '@UseCases/Tasks/editTasks';
 
-import { createTestContext, TODAY } from '../../support/createTestContext';
+import { createTestContext, type TestContext, TODAY } from '../../support/createTestContext';
 import { CHECK_IN, createBlock, setClock, storeBlocks } from '../../support/dayFixtures';
+import { addMeetings } from '../../support/planFixtures';
 
 const DONE_BLOCK = createBlock('09:00', 60, { done: true });
+
+function listNextTitles(context: TestContext): string[] {
+  return readTodayOverview(context).nextItems.map((item) =>
+    'block' in item ? item.block.title : item.event.title,
+  );
+}
 
 test.each(['08:00', '10:40', '11:50', '13:10', '15:20', '19:00'])(
   'a rebuild at %s keeps the current Body Battery',
@@ -36,13 +43,19 @@ test('the next blocks are the first 3 open ones, starting with the running one',
   );
   storeBlocks(context, DONE_BLOCK, ...blocks);
 
-  const titles = readTodayOverview(context).nextBlocks.map(({ block }) => block.title);
+  expect(listNextTitles(context)).toEqual(['08:00', '10:00', '11:00']);
+});
 
-  expect(titles).toEqual(['08:00', '10:00', '11:00']);
+test('running and upcoming events share the 3 next items with blocks', async () => {
+  const context = await createTestContext({ time: `${TODAY}T08:30` });
+  storeBlocks(context, createBlock('09:00', 60), createBlock('12:00', 60));
+  await addMeetings(context, '07:00-08:00', '08:00-09:00', '10:00-11:00');
+
+  expect(listNextTitles(context)).toEqual(['Meeting', 'Report', 'Meeting']);
 });
 
 test.each<[string, string, string, Block[]]>([
-  ['noPlan', 'no block', '17:00', []],
+  ['noTasks', 'no block and no task', '17:00', []],
   ['allDone', 'every block ticked', '17:00', [DONE_BLOCK]],
   [
     'allDone',

@@ -6,7 +6,7 @@ import {
   isWorkType,
   toMinuteInterval,
 } from '@Domain/Plan/block';
-import type { DaySchedule } from '@Domain/Plan/placeBlock';
+import { type DaySchedule, hasCollision } from '@Domain/Plan/placeBlock';
 import { SLOT_MIN } from '@Domain/Plan/Solver/planProblem';
 import { isWorkDay, type Settings } from '@Domain/Settings/settings';
 import { countMinutesBetween } from '@Domain/Time/clockTime';
@@ -74,7 +74,8 @@ export function listOccupiedIntervals({
   ];
 }
 
-export function isFixed(block: Block, nowMs: number): boolean {
+function isFixed(block: Block, { events, nowMs }: RebuildInput): boolean {
+  if (hasCollision(block, events, nowMs)) return false;
   return (
     block.locked || block.routineId !== null || !isOpen(block) || Date.parse(block.start) < nowMs
   );
@@ -99,7 +100,7 @@ function keepsOwnTime(
 
 export function createPlanningDay(input: RebuildInput): PlanningDay {
   const { frame, nowMs } = input;
-  const [fixedBlocks, unfixedBlocks] = partition(input.blocks, (block) => isFixed(block, nowMs));
+  const [fixedBlocks, unfixedBlocks] = partition(input.blocks, (block) => isFixed(block, input));
   const [userBlocks, replacedBlocks] = partition(unfixedBlocks, ({ source }) => source === 'user');
   const horizon = {
     start: ceilToStep(Math.max(frame.wakeMin, toDayMinute(frame, nowMs)), SLOT_MIN),
@@ -108,8 +109,9 @@ export function createPlanningDay(input: RebuildInput): PlanningDay {
   // During the repeated hour of a clock change, later wall-clock minutes can resolve to the past.
   while (toInstantMs(frame, horizon.start) < nowMs) horizon.start += SLOT_MIN;
   const occupied = listOccupiedIntervals({ ...input, blocks: fixedBlocks });
-  const [stationaryBlocks, movableBlocks] = partition(userBlocks, (block) =>
-    keepsOwnTime(frame, horizon, occupied, block),
+  const [stationaryBlocks, movableBlocks] = partition(
+    userBlocks,
+    (block) => input.keepsUserBlocks || keepsOwnTime(frame, horizon, occupied, block),
   );
   return {
     ...input,

@@ -17,6 +17,8 @@ export interface RebuildInput extends DaySchedule {
   firstPlannableDate: LocalDate;
   settings: Settings;
   dayPlan: DayPlan;
+  /** Fixes the user's unlocked blocks at their current times. */
+  keepsUserBlocks?: boolean;
   recovery: Recovery;
   curve: EnergyCurve;
   openTasks: Task[];

@@ -1,4 +1,4 @@
-import { type Block, getDurationMin, isMissed, isWorkType } from '@Domain/Plan/block';
+import { getDurationMin, isWorkType, usesHighDemandBudget } from '@Domain/Plan/block';
 import type { Task } from '@Domain/Tasks/task';
 import { hasOverlap, type Interval, sumLengths } from '@Domain/Time/interval';
 import { sumBy } from 'es-toolkit';
@@ -9,11 +9,6 @@ import type { TaskWindows } from './taskWindows';
 
 /** The minutes that tasks may still take. A required task can drive a value below zero. */
 export type TaskCapacity = Record<Task['timeWindow'] | 'highDemand', number>;
-
-/** A past appointment counts without a tick, because it is not planned again. */
-function usesHighDemandBudget(block: Block, nowMs: number): boolean {
-  return block.demand === 'high' && !block.skipped && !block.replanned && !isMissed(block, nowMs);
-}
 
 function calculateWindowCapacityMin(day: PlanningDay, window: Interval): number {
   const ownWorkBlocks = day.movableBlocks.filter(

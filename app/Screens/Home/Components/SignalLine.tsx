@@ -7,6 +7,7 @@ import { CATEGORIES, type Category } from '@Constants/categories';
 import { MIN_TOUCH_SIZE } from '@Constants/layout';
 import { useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
 import type { SignalName } from '@Domain/Scores/signal';
+import { shiftDate } from '@Domain/Time/localDate';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useHealthProviderName } from '@Hooks/useHealthProviderName';
 import { usePlanActions } from '@Hooks/usePlanActions';
@@ -22,11 +23,13 @@ import { StyleSheet } from 'react-native';
 import { BatterySheet } from './BatterySheet';
 
 const SIGNAL_CATEGORIES: Record<SignalName, Category> = {
+  collision: { icon: 'calendar', tone: 'amber' },
   lateCaffeine: CATEGORIES.warning,
   overCap: CATEGORIES.warning,
   lowHrv: { icon: 'pulse', tone: 'amber' },
   shortSleep: { icon: 'bed', tone: 'amber' },
   sleepTime: CATEGORIES.sleepMin,
+  dayClosed: CATEGORIES.shutdown,
   windDown: CATEGORIES.shutdown,
   missedBlocks: { icon: 'time', tone: 'amber' },
   lowBattery: { icon: 'battery-dead', tone: 'amber' },
@@ -63,7 +66,7 @@ export function SignalLine({ overview }: { overview: TodayOverview }) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const { openTab, rebuildPlan } = usePlanActions();
-  const { signal, nowMin, forecast, goals, frame, missedCount } = overview;
+  const { signal, nowMin, forecast, goals, frame, missedCount, collisionCount } = overview;
 
   function actOnSignal() {
     switch (signal) {
@@ -79,6 +82,9 @@ export function SignalLine({ overview }: { overview: TodayOverview }) {
       case 'windDown':
       case 'allDone':
         return navigation.navigate('Shutdown');
+      case 'dayClosed':
+        return openTab('Plan', { date: shiftDate(frame.date, 1) });
+      case 'collision':
       case 'missedBlocks':
         return rebuildPlan(frame.date);
       case 'peakNow':
@@ -91,7 +97,7 @@ export function SignalLine({ overview }: { overview: TodayOverview }) {
   }
 
   const label = t(`signals.${signal}`, {
-    count: missedCount,
+    count: signal === 'collision' ? collisionCount : missedCount,
     duration: formatDuration(forecast.curve.peak.start - nowMin),
     time: formatClockTime(goals.caffeineCutoff),
   });

@@ -4,6 +4,7 @@ import { Card, ListCard } from '@Components/Card';
 import { ProgressBar } from '@Components/Charts/ProgressBar';
 import { commonStyles } from '@Components/commonStyles';
 import { Illustration } from '@Components/Illustration';
+import { ListRow } from '@Components/ListRow';
 import { SectionHeader } from '@Components/SectionHeader';
 import { Column, Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
@@ -12,16 +13,15 @@ import { GAP } from '@Constants/layout';
 import { useFormatter, useOpenSheet } from '@Contexts/contexts';
 import { isWorkType } from '@Domain/Plan/block';
 import { containsPoint, getLength } from '@Domain/Time/interval';
-import type { LocalDate } from '@Domain/Time/localDate';
+import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { usePlanActions } from '@Hooks/usePlanActions';
-import { useQuery } from '@Hooks/useQuery';
 import { useNavigation } from '@react-navigation/native';
 import { BlockSheet } from '@Screens/Plan/BlockEdit/BlockSheet';
 import { useAppSelector } from '@Store/store';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
+import type { EventView, NextItem } from '@UseCases/Plan/listNextItems';
 import type { TodayOverview } from '@UseCases/Scores/readTodayOverview';
-import { countOpenTasks } from '@UseCases/Tasks/readTaskGroups';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,7 +29,7 @@ interface UpNextProps {
   date: LocalDate;
   nowMin: number;
   phase: TodayOverview['phase'];
-  views: BlockView[];
+  items: NextItem[];
 }
 
 function NextBlockRow({
@@ -75,11 +75,23 @@ function NextBlockRow({
   );
 }
 
-function NothingNext({ date, phase }: Pick<UpNextProps, 'date' | 'phase'>) {
+function NextEventRow({ view: { event, interval } }: { view: EventView }) {
+  const { t } = useTranslation();
+  const { formatInterval } = useFormatter();
+  return (
+    <ListRow
+      category={CATEGORIES.calendar}
+      title={event.title || t('plan.busy')}
+      subtitle={formatInterval(interval)}
+      subtitleColor={CATEGORIES.calendar.tone}
+    />
+  );
+}
+
+function PhaseCard({ date, phase }: Pick<UpNextProps, 'date' | 'phase'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { rebuildPlan } = usePlanActions();
-  const hasTasks = useQuery(countOpenTasks) > 0;
+  const { openTab, rebuildPlan } = usePlanActions();
   const closeDay = { label: t('shutdown.open'), onPress: () => navigation.navigate('Shutdown') };
   const rebuild = { label: t('plan.rebuild'), onPress: () => rebuildPlan(date) };
   const states = {
@@ -91,45 +103,57 @@ function NothingNext({ date, phase }: Pick<UpNextProps, 'date' | 'phase'>) {
     nothingLeft: { category: CATEGORIES.rest, action: rebuild },
     allDone: { category: CATEGORIES.success, action: closeDay },
     lateEvening: { category: CATEGORIES.shutdown, action: closeDay },
+    closed: {
+      category: CATEGORIES.shutdown,
+      action: {
+        label: t('home.seeTomorrow'),
+        onPress: () => openTab('Plan', { date: shiftDate(date, 1) }),
+      },
+    },
   };
-  const state = phase === 'noPlan' && !hasTasks ? 'noTasks' : phase;
   return (
     <Card style={styles.emptyCard}>
       <Row gap={14}>
-        <Illustration category={states[state].category} scale={useIsNarrow() ? 0.42 : 0.56} />
+        <Illustration category={states[phase].category} scale={useIsNarrow() ? 0.42 : 0.56} />
         <Column fill gap={2} align="flex-start">
           <Text role="heading" preset="headline">
-            {t(`home.empty.${state}.title`)}
+            {t(`home.empty.${phase}.title`)}
           </Text>
-          <Caption>{t(`home.empty.${state}.message`)}</Caption>
-          <LinkButton {...states[state].action} />
+          <Caption>{t(`home.empty.${phase}.message`)}</Caption>
+          <LinkButton {...states[phase].action} />
         </Column>
       </Row>
     </Card>
   );
 }
 
-export function UpNext({ date, nowMin, phase, views }: UpNextProps) {
+export function UpNext({ date, nowMin, phase, items }: UpNextProps) {
   const { t } = useTranslation();
   const { openTab } = usePlanActions();
   const isFocusing = useAppSelector(({ focus }) => focus.activeSession !== null);
-  if (views.length === 0) return <NothingNext date={date} phase={phase} />;
-  const focusView = isFocusing ? undefined : views.find(({ block }) => isWorkType(block.type));
+  const phaseCard = <PhaseCard date={date} phase={phase} />;
+  if (items.length === 0) return phaseCard;
+  const workItem = items.find((item) => 'block' in item && isWorkType(item.block.type));
   return (
     <>
+      {(phase === 'noPlan' || phase === 'closed') && phaseCard}
       <SectionHeader
         title={t('home.upNext')}
         action={{ label: t('home.fullPlan'), onPress: () => openTab('Plan', {}) }}
       />
       <ListCard>
-        {views.map((view) => (
-          <NextBlockRow
-            key={view.block.id}
-            view={view}
-            nowMin={nowMin}
-            offersFocus={view === focusView}
-          />
-        ))}
+        {items.map((item) =>
+          'block' in item ? (
+            <NextBlockRow
+              key={item.block.id}
+              view={item}
+              nowMin={nowMin}
+              offersFocus={!isFocusing && item === workItem}
+            />
+          ) : (
+            <NextEventRow key={item.event.id} view={item} />
+          ),
+        )}
       </ListCard>
     </>
   );

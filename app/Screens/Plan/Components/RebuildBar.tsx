@@ -6,12 +6,17 @@ import { Caption, Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { COMPACT_FONT_SCALE, GAP, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
 import { useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
+import { isOutsideWorkHours } from '@Domain/Plan/dayPlan';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery } from '@Hooks/useQuery';
 import type { Formatter } from '@Locales/createFormatter';
 import { joinDetails } from '@Locales/joinDetails';
-import { listUnplacedTasks, type Timeline } from '@UseCases/Plan/readTimeline';
+import {
+  listUnplacedTasks,
+  type Timeline,
+  type UnplacedTaskView,
+} from '@UseCases/Plan/readTimeline';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,13 +24,23 @@ import { StyleSheet } from 'react-native';
 import { UnplacedSheet } from './UnplacedSheet';
 
 function describePlan(t: TFunction, { formatDuration }: Formatter, timeline: Timeline): string {
-  const { summary, deepWorkMin, blockCount, doneCount, isPast } = timeline;
-  if (blockCount === 0) return t(isPast ? 'plan.summary.emptyPast' : 'plan.summary.empty');
+  const { views, summary, deepWorkMin, blockCount, doneCount, isPast } = timeline;
+  if (views.length === 0) return t(isPast ? 'plan.summary.emptyPast' : 'plan.summary.empty');
+  if (isPast && blockCount === 0) return t('plan.summary.pastUncounted');
   if (isPast) return t('plan.summary.past', { doneCount, blockCount });
   if (summary === null) return t('plan.summary.notBuilt');
   if (summary.isOverBudget) return t('plan.summary.overBudget');
   if (deepWorkMin === 0) return t('plan.summary.noDeepWork');
   return t(`plan.summary.${summary.cause}`, { duration: formatDuration(deepWorkMin) });
+}
+
+function describeUnplacedTasks(t: TFunction, tasks: UnplacedTaskView[]): string {
+  const waitingCount = tasks.filter(({ reason }) => isOutsideWorkHours(reason)).length;
+  const otherCount = tasks.length - waitingCount;
+  return joinDetails([
+    otherCount > 0 && t('plan.unplaced.count', { count: otherCount }),
+    waitingCount > 0 && t('plan.unplaced.waiting', { count: waitingCount }),
+  ]);
 }
 
 function AlertButton({ label, actionLabel, onPress }: Action & { actionLabel?: string }) {
@@ -60,7 +75,7 @@ export function RebuildBar({ timeline }: { timeline: Timeline }) {
   const { rebuildPlan } = usePlanActions();
   const { isPast, missedCount, collisionCount } = timeline;
   const { date } = timeline.schedule.frame;
-  const unplacedCount = useQuery(listUnplacedTasks, date).length;
+  const unplacedTasks = useQuery(listUnplacedTasks, date);
   const rebuildDate = () => rebuildPlan(date);
   return (
     <Column gap={8} style={[commonStyles.inset, styles.bar]}>
@@ -92,9 +107,9 @@ export function RebuildBar({ timeline }: { timeline: Timeline }) {
           onPress={rebuildDate}
         />
       )}
-      {!isPast && unplacedCount > 0 && (
+      {!isPast && unplacedTasks.length > 0 && (
         <AlertButton
-          label={t('plan.unplaced.count', { count: unplacedCount })}
+          label={describeUnplacedTasks(t, unplacedTasks)}
           onPress={() => openSheet(<UnplacedSheet date={date} />)}
         />
       )}

@@ -8,7 +8,7 @@ import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
 import { GAP } from '@Constants/layout';
 import { useCurrentSheet, useFormatter, useOpenSheet } from '@Contexts/contexts';
-import type { UnplacedTask } from '@Domain/Plan/dayPlan';
+import { isOutsideWorkHours } from '@Domain/Plan/dayPlan';
 import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery } from '@Hooks/useQuery';
@@ -24,10 +24,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 const PAGE_SIZE = 12;
-
-function isOutsideWorkHours(reason: UnplacedTask['reason']): boolean {
-  return reason === 'dayOff' || reason === 'afterWork';
-}
 
 function UnplacedCard({
   date,

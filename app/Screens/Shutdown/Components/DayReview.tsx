@@ -8,23 +8,31 @@ import { Row } from '@Components/Stack';
 import { Text } from '@Components/Text';
 import { showToast } from '@Components/Toast';
 import { CATEGORIES } from '@Constants/categories';
-import { useOpenSheet } from '@Contexts/contexts';
+import { useAppContext, useOpenSheet } from '@Contexts/contexts';
 import type { Block } from '@Domain/Plan/block';
 import { countsAsPlanned } from '@Domain/Scores/integrity';
 import type { LocalDate } from '@Domain/Time/localDate';
 import { usePlanActions } from '@Hooks/usePlanActions';
-import { useQuery } from '@Hooks/useQuery';
+import { useQuery, useToday } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
 import { getBlockViewTitle } from '@Locales/blockText';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
 import { readTimeline } from '@UseCases/Plan/readTimeline';
-import { canCarryOver, returnBlocksToTasks } from '@UseCases/Shutdown/carryOver';
-import { sendBlocksToTomorrow } from '@UseCases/Shutdown/closeDay';
+import {
+  canCarryOver,
+  carryOverBlocks,
+  listCarryOverDates,
+  returnBlocksToTasks,
+} from '@UseCases/Shutdown/carryOver';
 import { useTranslation } from 'react-i18next';
 
-/** Lists the day's blocks to tick, and sends the unfinished work to tomorrow or to the task list. */
+import { describeCarryOverDates } from '../describeCarryOverDates';
+
+/** Lists the day's blocks to tick, and sends unfinished work to a later day or to the task list. */
 export function DayReview({ date }: { date: LocalDate }) {
   const { t } = useTranslation();
+  const context = useAppContext();
+  const today = useToday();
   const runAction = useRunAction();
   const openSheet = useOpenSheet();
   const { changeBlockStatus } = usePlanActions();
@@ -33,21 +41,29 @@ export function DayReview({ date }: { date: LocalDate }) {
   );
   const unfinishedBlocks = views.map(({ block }) => block).filter(canCarryOver);
 
+  function carryOverWork(blocks: Block[]) {
+    const { dates, unplacedCount } = carryOverBlocks(context, blocks);
+    const days = describeCarryOverDates(t, dates, today);
+    if (unplacedCount === 0) return showToast({ message: t('shutdown.carriedOver', { days }) });
+    showToast({
+      message: t('shutdown.notCarriedOver', { days, count: unplacedCount }),
+      category: CATEGORIES.warning,
+    });
+  }
+
+  function returnToTasks(blocks: Block[]) {
+    returnBlocksToTasks(context, blocks);
+    showToast({ message: t('shutdown.sentToTasks') });
+  }
+
   function listDestinations(blocks: Block[]): Action[] {
-    const carryOver = (moveBlocks: typeof sendBlocksToTomorrow, message: string) =>
-      runAction((context) => {
-        moveBlocks(context, blocks);
-        showToast({ message });
-      });
+    const days = describeCarryOverDates(t, listCarryOverDates(context, blocks), today);
     return [
       {
-        label: t('shutdown.toTomorrow'),
-        onPress: () => carryOver(sendBlocksToTomorrow, t('shutdown.sentToTomorrow')),
+        label: t('shutdown.toDays', { days }),
+        onPress: () => runAction(() => carryOverWork(blocks)),
       },
-      {
-        label: t('shutdown.toTasks'),
-        onPress: () => carryOver(returnBlocksToTasks, t('shutdown.sentToTasks')),
-      },
+      { label: t('shutdown.toTasks'), onPress: () => runAction(() => returnToTasks(blocks)) },
     ];
   }
 

@@ -7,11 +7,10 @@ import { Touchable } from '@Components/Touchable';
 import { CONTROL_HEIGHT, RADIUS } from '@Constants/layout';
 import { useOpenSheet, useTheme } from '@Contexts/contexts';
 import { parseTaskList } from '@Domain/Tasks/parseTaskList';
-import { TASK_DEFAULTS } from '@Domain/Tasks/task';
 import { MAX_TITLE_LENGTH, titleSchema } from '@Domain/Validation/fields';
 import { useRunAction } from '@Hooks/useRunAction';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { addTasks } from '@UseCases/Tasks/editTasks';
+import { addTasks, readTaskDefaults } from '@UseCases/Tasks/editTasks';
 import { clamp } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +48,7 @@ export function RapidEntry() {
     void runAction((context) => {
       addTasks(
         context,
-        titles.map((title) => ({ ...TASK_DEFAULTS, title })),
+        titles.map((title) => ({ ...readTaskDefaults(context), title })),
       );
       context.device.playHaptic('success');
       savedText.current = submittedText.endsWith('\n') ? submittedText : '';

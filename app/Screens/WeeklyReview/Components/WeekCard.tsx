@@ -46,11 +46,16 @@ function IntegrityBars({ week }: { week: WeekSummary }) {
 }
 
 /** The card that Share renders to an image. */
-export function WeekCard({ review: { week, previousWeek } }: { review: WeeklyReview }) {
+export function WeekCard({
+  review: { week, finishedDays, previousWeek },
+}: {
+  review: WeeklyReview;
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate, formatHours } = useFormatter();
-  const changeMin = previousWeek.integrity === null ? 0 : week.focusMin - previousWeek.focusMin;
+  const changeMin =
+    previousWeek.integrity === null ? 0 : finishedDays.focusMin - previousWeek.focusMin;
   const changeText = t(changeMin > 0 ? 'review.focusMore' : 'review.focusLess', {
     duration: formatHours(Math.abs(changeMin)),
   });

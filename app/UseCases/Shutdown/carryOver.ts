@@ -1,0 +1,91 @@
+import { taskRepository } from '@Database/Repositories/taskRepository';
+import { type Block, getDurationMin, isOpen, isWorkType } from '@Domain/Plan/block';
+import { getCarryOverDate } from '@Domain/Tasks/getCarryOverDate';
+import {
+  getTaskDefaults,
+  MAX_TASK_MIN,
+  MIN_TASK_MIN,
+  type Task,
+  type TaskInput,
+} from '@Domain/Tasks/task';
+import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
+import { type AppContext, commitChanges } from '@UseCases/context';
+import { listUnplacedTasks } from '@UseCases/Plan/readTimeline';
+import { readFirstPlannableDate, writeRebuiltDay } from '@UseCases/Plan/rebuildDay';
+import { replaceBlocks } from '@UseCases/Plan/writeBlocks';
+import { readSettings } from '@UseCases/Settings/readSettings';
+import { createTask, writeTask } from '@UseCases/Tasks/editTasks';
+import { clamp, uniq } from 'es-toolkit';
+
+/** Tasks and the user's own work carry over. Appointments, routines and suggestions do not. */
+export function canCarryOver(block: Block): boolean {
+  if (!isOpen(block) || block.replanned || block.routineId !== null) return false;
+  return (
+    block.taskId !== null ||
+    (block.source === 'user' && block.titleKey === null && isWorkType(block.type))
+  );
+}
+
+/** The blocks stay as skipped, so the day's Integrity is not improved by moving work away. */
+function skipBlocks(context: AppContext, blocks: Block[]): void {
+  replaceBlocks(
+    context,
+    blocks,
+    blocks.map((block) => ({ ...block, skipped: true })),
+  );
+}
+
+function findTask(context: AppContext, { taskId }: Block): Task | null {
+  return taskId === null ? null : taskRepository.findById(context.database, taskId);
+}
+
+function toTaskInput(context: AppContext, block: Block): TaskInput {
+  return {
+    ...getTaskDefaults(readSettings(context), block.date),
+    title: block.title,
+    demand: block.demand,
+    durationMin: clamp(Math.round(getDurationMin(block)), MIN_TASK_MIN, MAX_TASK_MIN),
+  };
+}
+
+function readCarryOverDate(context: AppContext, block: Block): LocalDate {
+  const firstPlannableDate = readFirstPlannableDate(context);
+  return getCarryOverDate(
+    findTask(context, block) ?? toTaskInput(context, block),
+    readSettings(context),
+    block.date < firstPlannableDate ? firstPlannableDate : shiftDate(block.date, 1),
+  );
+}
+
+/** Lists the dates that `carryOverBlocks` would rebuild, in order. */
+export function listCarryOverDates(context: AppContext, blocks: Block[]): LocalDate[] {
+  return uniq(blocks.map((block) => readCarryOverDate(context, block))).sort();
+}
+
+/** Postpones the work of `blocks` as tasks and rebuilds their dates. */
+export function carryOverBlocks(context: AppContext, blocks: Block[]) {
+  const dates = listCarryOverDates(context, blocks);
+  const tasks = blocks.map((block) => ({
+    ...(findTask(context, block) ?? createTask(context, toTaskInput(context, block))),
+    earliestDate: readCarryOverDate(context, block),
+  }));
+  return commitChanges(context, () => {
+    skipBlocks(context, blocks);
+    tasks.forEach((task) => writeTask(context, task));
+    dates.forEach((date) => writeRebuiltDay(context, date));
+    const unplacedTasks = dates.flatMap((date) =>
+      listUnplacedTasks(context, date).filter(({ task }) =>
+        tasks.some(({ id, earliestDate }) => id === task.id && earliestDate === date),
+      ),
+    );
+    return { dates, unplacedCount: unplacedTasks.length };
+  });
+}
+
+export function returnBlocksToTasks(context: AppContext, blocks: Block[]): void {
+  commitChanges(context, () => {
+    skipBlocks(context, blocks);
+    for (const block of blocks.filter(({ taskId }) => taskId === null))
+      taskRepository.save(context.database, createTask(context, toTaskInput(context, block)));
+  });
+}
