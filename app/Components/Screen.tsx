@@ -15,7 +15,7 @@ import { Glow } from './Glow';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-interface ScreenProps extends PropsWithChildren, Pick<FormScrollViewProps, 'refreshControl'> {
+interface ScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'refreshControl'> {
   /** Shows a back button and this title. */
   title?: string;
   headerAction?: ReactNode;
