@@ -56,7 +56,7 @@ export const PLAN_SCENES: Scene[] = [
   {
     name: 'Left out',
     options: { ...FREE_USER, screen: 'Plan', time: '2027-01-10T09:41' },
-    prepare: (app) => app.press(app.t('plan.unplaced.count', { count: 5 })),
+    prepare: (app) => app.press(app.t('plan.unplaced.waiting', { count: 5 })),
   },
   {
     name: 'Block Edit',
