@@ -12,9 +12,27 @@ import * as schema from './schema';
 const INSERT_BATCH_SIZE = 100;
 
 type Row<Table extends SQLiteTable> = Table['$inferSelect'];
+type PlaceholderValues = Record<string, string | number>;
+
+let queryCount = 0;
 
 function createPlaceholders(table: SQLiteTable) {
   return mapValues(getTableColumns(table), (_, name) => sql.placeholder(name));
+}
+
+/** Returns a query whose results are cached. The statement must read no table but `table`. */
+export function createCachedQuery<Result>(
+  table: SQLiteTable,
+  buildStatement: (database: Database) => {
+    prepare(): { all(values?: PlaceholderValues): Result[] };
+  },
+) {
+  const queryId = queryCount++;
+  const getStatement = memoize((database: Database) => buildStatement(database).prepare());
+  return (database: Database, values: PlaceholderValues = {}) =>
+    readThroughCache(database, table, `${queryId} ${JSON.stringify(values)}`, () =>
+      getStatement(database).all(values),
+    );
 }
 
 /** Rows with equal `orderColumn` stay in insertion order. */
@@ -22,58 +40,39 @@ export function createListQuery<Table extends SQLiteTable>(
   table: Table,
   orderColumn: SQLiteColumn,
 ) {
-  const getStatement = memoize((database: Database) =>
+  const listRows = createCachedQuery(table, (database) =>
     database
       .select()
       .from<SQLiteTable>(table)
-      .orderBy(orderColumn, sql`rowid`)
-      .prepare(),
+      .orderBy(orderColumn, sql`rowid`),
   );
-  return (database: Database) =>
-    readThroughCache(
-      database,
-      table,
-      `all by ${orderColumn.name}`,
-      () => getStatement(database).all() as Row<Table>[],
-    );
+  return (database: Database) => listRows(database) as Row<Table>[];
 }
 
 export function createRangeQuery<Table extends SQLiteTable & { date: SQLiteColumn }>(
   table: Table,
   orderColumn: SQLiteColumn = table.date,
 ) {
-  const getStatement = memoize((database: Database) =>
+  const listRows = createCachedQuery(table, (database) =>
     database
       .select()
       .from<SQLiteTable>(table)
       .where(between(table.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')))
-      .orderBy(orderColumn)
-      .prepare(),
+      .orderBy(orderColumn),
   );
-  return (database: Database, range: DateRange) =>
-    readThroughCache(
-      database,
-      table,
-      `${range.firstDate} to ${range.lastDate} by ${orderColumn.name}`,
-      () => getStatement(database).all({ ...range }) as Row<Table>[],
-    );
+  return (database: Database, { firstDate, lastDate }: DateRange) =>
+    listRows(database, { firstDate, lastDate }) as Row<Table>[];
 }
 
 export function createFindQuery<Table extends SQLiteTable>(table: Table, keyColumn: SQLiteColumn) {
-  const getStatement = memoize((database: Database) =>
+  const listRows = createCachedQuery(table, (database) =>
     database
       .select()
       .from<SQLiteTable>(table)
-      .where(eq(keyColumn, sql.placeholder('key')))
-      .prepare(),
+      .where(eq(keyColumn, sql.placeholder('key'))),
   );
   return (database: Database, key: string | number) =>
-    readThroughCache(
-      database,
-      table,
-      `${keyColumn.name} = ${key}`,
-      () => getStatement(database).all({ key }) as Row<Table>[],
-    ).at(0) ?? null;
+    (listRows(database, { key }) as Row<Table>[]).at(0) ?? null;
 }
 
 export function createUpsert<Table extends SQLiteTable>(

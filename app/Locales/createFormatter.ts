@@ -20,7 +20,7 @@ import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 import { uk } from 'date-fns/locale/uk';
 import { setDay } from 'date-fns/setDay';
-import { range } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
 import { formatDuration } from './formatDuration';
@@ -69,9 +69,16 @@ export function createFormatter(
     return `${hour}:${minutes}${suffix}`;
   }
 
+  // Lists repeat the same few dates, and date-fns parses the pattern on each call.
+  const getDateFormatter = memoize((style: DateStyle) =>
+    memoize((date: LocalDate) => {
+      const text = format(parseLocalDate(date), t(`dateFormats.${style}`), dateOptions);
+      return text.charAt(0).toUpperCase() + text.slice(1);
+    }),
+  );
+
   function formatDate(date: LocalDate, style: DateStyle = 'short'): string {
-    const text = format(parseLocalDate(date), t(`dateFormats.${style}`), dateOptions);
-    return text.charAt(0).toUpperCase() + text.slice(1);
+    return getDateFormatter(style)(date);
   }
 
   function formatRelativeDate(

@@ -1,7 +1,20 @@
 import type { Database } from '@Database/database';
 import { blocks, tasks } from '@Database/schema';
-import { createDelete, createRangeQuery, createUpsert } from '@Database/statements';
-import { eq, inArray, isNull } from 'drizzle-orm';
+import {
+  createCachedQuery,
+  createDelete,
+  createRangeQuery,
+  createUpsert,
+} from '@Database/statements';
+import { eq, inArray, isNull, sql } from 'drizzle-orm';
+
+const listTaskBlocks = createCachedQuery(blocks, (database) =>
+  database
+    .select()
+    .from(blocks)
+    .where(eq(blocks.taskId, sql.placeholder('taskId')))
+    .orderBy(blocks.start),
+);
 
 export const blockRepository = {
   listInRange: createRangeQuery(blocks, blocks.start),
@@ -10,8 +23,7 @@ export const blockRepository = {
 
   listIds: (database: Database) => database.select({ id: blocks.id }).from(blocks).all(),
 
-  listByTask: (database: Database, taskId: string) =>
-    database.select().from(blocks).where(eq(blocks.taskId, taskId)).orderBy(blocks.start).all(),
+  listByTask: (database: Database, taskId: string) => listTaskBlocks(database, { taskId }),
 
   listByOpenTasks(database: Database) {
     const openTaskIds = database

@@ -1,24 +1,31 @@
 import type { Database } from '@Database/database';
 import { tasks } from '@Database/schema';
-import { createDelete, createFindQuery, createUpsert } from '@Database/statements';
+import {
+  createCachedQuery,
+  createDelete,
+  createFindQuery,
+  createUpsert,
+} from '@Database/statements';
 import { count, desc, isNotNull, isNull, sql } from 'drizzle-orm';
+
+const readOpenCount = createCachedQuery(tasks, (database) =>
+  database.select({ rowCount: count() }).from(tasks).where(isNull(tasks.completedAt)),
+);
 
 export const taskRepository = {
   findById: createFindQuery(tasks, tasks.id),
   save: createUpsert(tasks, tasks.id),
   deleteById: createDelete(tasks, tasks.id),
 
-  listOpen: (database: Database) =>
+  listOpen: createCachedQuery(tasks, (database) =>
     database
       .select()
       .from(tasks)
       .where(isNull(tasks.completedAt))
-      .orderBy(sql`rowid`)
-      .all(),
+      .orderBy(sql`rowid`),
+  ),
 
-  countOpen: (database: Database) =>
-    database.select({ rowCount: count() }).from(tasks).where(isNull(tasks.completedAt)).all()[0]
-      .rowCount,
+  countOpen: (database: Database) => readOpenCount(database)[0].rowCount,
 
   listLatestCompleted: (database: Database, limit: number) =>
     database

@@ -12,13 +12,17 @@ import { type DayFrame, getWakingInterval } from '@Domain/Time/dayFrame';
 import { getTrailingRange, indexByDate, listDates, type LocalDate } from '@Domain/Time/localDate';
 import { toDayMinute } from '@Domain/Time/timeZone';
 import { HOUR_MIN } from '@Domain/Time/units';
+import { lruMemoize } from '@reduxjs/toolkit';
 import type { AppContext } from '@UseCases/context';
 import { getDayFrame, getToday } from '@UseCases/Day/currentDay';
 import { readFeatureAccess } from '@UseCases/Premium/entitlementCache';
 import { readSettings } from '@UseCases/Settings/readSettings';
-import { meanBy, sumBy } from 'es-toolkit';
+import { isEqual, meanBy, sumBy } from 'es-toolkit';
 
 const HISTORY_DAY_COUNT = 14;
+
+/** Screens read the forecast after every write, and few writes change its input. */
+const getEnergyCurve = lruMemoize(createEnergyCurve, { equalityCheck: isEqual, maxSize: 2 });
 
 /** The history covers the previous 14 days and the mood logs of the day itself. */
 function readEnergyInput(context: AppContext, frame: DayFrame): EnergyInput {
@@ -75,7 +79,7 @@ export function readEnergyForecast(context: AppContext, date: LocalDate) {
   const frame = getDayFrame(context, date);
   const today = getToday(context);
   const waking = getWakingInterval(frame);
-  const curve = createEnergyCurve(readEnergyInput(context, frame), waking);
+  const curve = getEnergyCurve(readEnergyInput(context, frame), waking);
   const { todayBattery, averageBattery } = readBatteryLevels(context, today);
   const peakHeight = calculatePeakHeight(date === today ? todayBattery : null, averageBattery);
   return {

@@ -17,7 +17,11 @@ function getFirstUnfinishedDate(context: AppContext): LocalDate {
 }
 
 /** Summarises the week that contains `date`, counting no day after `lastCountedDate`. */
-function readWeek(context: AppContext, date: LocalDate, lastCountedDate: LocalDate): WeekSummary {
+export function readWeek(
+  context: AppContext,
+  date: LocalDate,
+  lastCountedDate: LocalDate,
+): WeekSummary {
   const { database, device } = context;
   const range = getWeekRange(date, device.getRegionalPreferences().firstWeekday);
   const habitLogs = habitLogRepository.listInRange(database, range);

@@ -38,7 +38,8 @@ export function syncTaskCompletion(context: AppContext, taskId: string, canReope
   const isComplete =
     countRemainingMin(task, blockRepository.listByTask(context.database, taskId)) === 0;
   const completedAt = isComplete ? (task.completedAt ?? getNowTimestamp(context)) : null;
-  taskRepository.save(context.database, { ...task, completedAt });
+  if (completedAt !== task.completedAt)
+    taskRepository.save(context.database, { ...task, completedAt });
 }
 
 /** A missed block whose replacement is gone counts as missed again. */
