@@ -1,12 +1,11 @@
 import { getBlockCategory } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
-import { useFormatter, useTheme } from '@Contexts/contexts';
+import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import type { Block, BlockStatus } from '@Domain/Plan/block';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { getBlockTitle, getBlockViewTitle } from '@Locales/blockText';
 import { joinDetails } from '@Locales/joinDetails';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CheckButton } from './CheckButton';
@@ -21,7 +20,7 @@ interface BlockCheckButtonProps {
 }
 
 export function BlockCheckButton({ view, onChangeStatus }: BlockCheckButtonProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { block } = view;
   return (
     <CheckButton
@@ -40,7 +39,7 @@ interface BlockRowProps extends Pick<ListRowProps, 'trailing' | 'badge' | 'onPre
 }
 
 export function BlockRow({ view, note, ...rowProps }: BlockRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatInterval } = useFormatter();
   const category = getBlockCategory(view.block);
   return (
@@ -57,7 +56,7 @@ export function BlockRow({ view, note, ...rowProps }: BlockRowProps) {
 
 /** Starts a Focus session on `block` in one tap. */
 export function BlockFocusButton({ block }: { block: Block }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const { focusOnBlock } = usePlanActions();
   return (

@@ -1,7 +1,7 @@
+import { useTranslate } from '@Contexts/contexts';
 import { useRunAction } from '@Hooks/useRunAction';
 import { useShowUndoToast } from '@Hooks/useShowUndoToast';
 import type { AppContext } from '@UseCases/context';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from './Button';
 
@@ -19,7 +19,7 @@ export function DeleteEntryButton<Entry>({
   deleteEntry,
   restoreEntry,
 }: DeleteEntryButtonProps<Entry>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   const showUndoToast = useShowUndoToast();
 

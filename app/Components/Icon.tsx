@@ -3,7 +3,7 @@ import { RADIUS } from '@Constants/layout';
 import { type ColorName, resolveColor } from '@Constants/theme';
 import { useTheme } from '@Contexts/contexts';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { commonStyles } from './commonStyles';
 
@@ -15,9 +15,18 @@ interface IconProps {
   color?: ColorName;
 }
 
+/** `App` loads the font, so this skips the `Ionicons` component and its check on each mount. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps) {
   const theme = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={resolveColor(theme, color)} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: resolveColor(theme, color) }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 interface IconBadgeProps {
@@ -38,3 +47,7 @@ export function IconBadge({ category, size = 40, isRound, isFilled }: IconBadgeP
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});

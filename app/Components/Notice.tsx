@@ -1,6 +1,6 @@
 import type { Category } from '@Constants/categories';
 import { GAP } from '@Constants/layout';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@Contexts/contexts';
 import { StyleSheet, View } from 'react-native';
 
 import { type Action, IconButton, LinkButton } from './Button';
@@ -19,7 +19,7 @@ interface NoticeProps {
 
 /** A card that explains a state and offers the next step. */
 export function Notice({ category, title, message, action, onDismiss }: NoticeProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Card aria-live="polite" style={styles.card}>
       <Row align={message ? 'flex-start' : 'center'}>

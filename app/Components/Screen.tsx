@@ -1,22 +1,22 @@
 import { ADD_BUTTON_RISE, GAP, SCREEN_PADDING, TAB_BAR_HEIGHT } from '@Constants/layout';
-import { HasOpenSheetContext, useTheme } from '@Contexts/contexts';
+import { HasOpenSheetContext, useTheme, useTranslate } from '@Contexts/contexts';
 import { useKeyboardHeight } from '@Hooks/useKeyboardHeight';
 import { useLeaveScreen } from '@Hooks/useLeaveScreen';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, type ReactNode, use } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
 import { commonStyles } from './commonStyles';
+import { DeferredMount } from './DeferredMount';
 import { FormScrollView } from './FormScrollView';
 import { Glow } from './Glow';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 interface ScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'refreshControl'> {
-  /** Shows a back button and this title. */
+  /** Shows a back button and this title, which are drawn before the content. */
   title?: string;
   headerAction?: ReactNode;
   /** Stays above the scrolling content, in place of `title`. */
@@ -25,6 +25,8 @@ interface ScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'refreshC
   footer?: ReactNode;
   /** Set when the children bring their own scroll view. */
   hasOwnScroll?: boolean;
+  /** Draws the content together with `title`. Set when one route swaps several screens. */
+  isImmediate?: boolean;
 }
 
 /** Returns the space that scrolling content leaves for the tab bar or the home indicator. */
@@ -35,7 +37,7 @@ export function useBottomClearance(): number {
 }
 
 function BackHeader({ title, action }: { title: string; action: ReactNode }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const leaveScreen = useLeaveScreen();
   return (
     <Row gap={0} style={styles.header}>
@@ -55,6 +57,7 @@ export function Screen({
   header,
   footer,
   hasOwnScroll,
+  isImmediate,
   refreshControl,
   children,
 }: ScreenProps) {
@@ -76,26 +79,28 @@ export function Screen({
     >
       <Glow />
       {title === undefined ? header : <BackHeader title={title} action={headerAction} />}
-      {hasOwnScroll ? (
-        children
-      ) : (
-        <FormScrollView
-          isKeyboardOpen={keyboardHeight > 0}
-          showsVerticalScrollIndicator={false}
-          refreshControl={refreshControl}
-          contentContainerStyle={[
-            commonStyles.scrollContent,
-            { paddingBottom: footer ? GAP : paddingBottom },
-          ]}
-        >
-          {children}
-        </FormScrollView>
-      )}
-      {footer && (
-        <Column gap={8} style={[styles.footer, { paddingBottom, borderColor: colors.border }]}>
-          {footer}
-        </Column>
-      )}
+      <DeferredMount isDeferred={title !== undefined && !isImmediate}>
+        {hasOwnScroll ? (
+          children
+        ) : (
+          <FormScrollView
+            isKeyboardOpen={keyboardHeight > 0}
+            showsVerticalScrollIndicator={false}
+            refreshControl={refreshControl}
+            contentContainerStyle={[
+              commonStyles.scrollContent,
+              { paddingBottom: footer ? GAP : paddingBottom },
+            ]}
+          >
+            {children}
+          </FormScrollView>
+        )}
+        {footer && (
+          <Column gap={8} style={[styles.footer, { paddingBottom, borderColor: colors.border }]}>
+            {footer}
+          </Column>
+        )}
+      </DeferredMount>
     </View>
   );
 }

@@ -1,6 +1,12 @@
 import { GAP, MOTION_MS, RADIUS, SCREEN_PADDING } from '@Constants/layout';
 import type { ColorName } from '@Constants/theme';
-import { useCurrentSheet, useOpenSheet, useTheme } from '@Contexts/contexts';
+import {
+  IsSheetClosingContext,
+  useCurrentSheet,
+  useOpenSheet,
+  useTheme,
+  useTranslate,
+} from '@Contexts/contexts';
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useAnnouncement } from '@Hooks/useAnnouncement';
 import { useBackButton } from '@Hooks/useBackButton';
@@ -9,10 +15,10 @@ import {
   type ComponentProps,
   type PropsWithChildren,
   type ReactNode,
+  use,
   useEffect,
   useRef,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Pressable,
   type StyleProp,
@@ -52,13 +58,14 @@ export function Sheet({
   hasUnsavedChanges,
   children,
 }: SheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const keyboardHeight = useKeyboardHeight();
   const openSheet = useOpenSheet();
-  const { isClosing, closeSheet } = useCurrentSheet();
+  const { closeSheet } = useCurrentSheet();
+  const isClosing = use(IsSheetClosingContext);
   const sheetRef = useRef<BottomSheet>(null);
   const snapIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: snapIndex.get() + 1 }));
@@ -169,7 +176,7 @@ interface ChoiceSheetProps {
 
 /** Asks a question. Each choice closes the sheet before it runs. */
 export function ChoiceSheet({ title, message, choices, cancelLabel }: ChoiceSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { closeSheet } = useCurrentSheet();
   return (
     <Sheet title={title}>
@@ -190,7 +197,7 @@ export function ChoiceSheet({ title, message, choices, cancelLabel }: ChoiceShee
 }
 
 export function DiscardSheet({ onDiscard }: { onDiscard: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ChoiceSheet
       title={t('common.discardTitle')}

@@ -1,13 +1,12 @@
 import { type ColorName, resolveColor } from '@Constants/theme';
-import { useTheme } from '@Contexts/contexts';
-import { useTranslation } from 'react-i18next';
+import { useTheme, useTranslate } from '@Contexts/contexts';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Column } from './Stack';
 import { Caption } from './Text';
 
 export function Spinner({ color = 'link' }: { color?: ColorName }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ActivityIndicator aria-label={t('common.loading')} color={resolveColor(useTheme(), color)} />
   );

@@ -2,7 +2,7 @@ import { CATEGORIES, type Category } from '@Constants/categories';
 import { GAP, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
 import { useTheme } from '@Contexts/contexts';
 import { useNavigation } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { startTransition, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -26,7 +26,10 @@ export interface Toast {
 }
 
 export function showToast(toast: Toast): void {
-  showMessage({ ...toast, duration: toast.action ? ACTION_DURATION_MS : DURATION_MS });
+  // The change that a toast confirms is drawn first.
+  startTransition(() =>
+    showMessage({ ...toast, duration: toast.action ? ACTION_DURATION_MS : DURATION_MS }),
+  );
   AccessibilityInfo.announceForAccessibility(
     [toast.message, toast.description].filter(Boolean).join('. '),
   );

@@ -1,17 +1,16 @@
 import { CATEGORIES } from '@Constants/categories';
-import { useAppContext } from '@Contexts/contexts';
+import { useAppContext, useTranslate } from '@Contexts/contexts';
 import { useQuery } from '@Hooks/useQuery';
 import { useNavigation } from '@react-navigation/native';
 import { flagsSlice, type PromptName } from '@Store/flagsSlice';
 import { useAppSelector } from '@Store/store';
 import { readFeatureAccess } from '@UseCases/Premium/entitlementCache';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from './Notice';
 
 /** Offers premium where a premium feature would be, until it is dismissed or premium is active. */
 export function UpgradePrompt({ name }: { name: PromptName }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const { store } = useAppContext();
   const { isPremium } = useQuery(readFeatureAccess);

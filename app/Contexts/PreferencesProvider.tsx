@@ -5,10 +5,10 @@ import type { AppContext } from '@UseCases/context';
 import { readSettings } from '@UseCases/Settings/readSettings';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, useEffect, useLayoutEffect, useMemo } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { FontScaleContext, FormatterProvider, ThemeProvider, useAppContext } from './contexts';
+import { TranslationProvider } from './TranslationProvider';
 
 function readPreferences(context: AppContext) {
   const { locale, theme } = readSettings(context);
@@ -32,13 +32,13 @@ export function PreferencesProvider({ children }: PropsWithChildren) {
   useEffect(() => device.setColorScheme(theme), [device, theme]);
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <TranslationProvider i18n={i18n}>
       <ThemeProvider value={isDark ? DARK_THEME : LIGHT_THEME}>
         <FormatterProvider value={formatter}>
           <StatusBar style={isDark ? 'light' : 'dark'} />
           <FontScaleContext value={useWindowDimensions().fontScale}>{children}</FontScaleContext>
         </FormatterProvider>
       </ThemeProvider>
-    </I18nextProvider>
+    </TranslationProvider>
   );
 }

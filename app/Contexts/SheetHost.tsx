@@ -3,12 +3,30 @@ import { MOTION_MS } from '@Constants/layout';
 import { type PropsWithChildren, type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { CurrentSheetProvider, HasOpenSheetContext, OpenSheetProvider } from './contexts';
+import {
+  CurrentSheetProvider,
+  HasOpenSheetContext,
+  IsSheetClosingContext,
+  OpenSheetProvider,
+} from './contexts';
 
 interface SheetEntry {
   id: number;
   element: ReactElement;
   isClosing: boolean;
+}
+
+function SheetScope({
+  id,
+  element,
+  isClosing,
+  onClose,
+}: SheetEntry & { onClose: (id: number) => void }) {
+  return (
+    <CurrentSheetProvider value={{ closeSheet: () => onClose(id) }}>
+      <IsSheetClosingContext value={isClosing}>{element}</IsSheetClosingContext>
+    </CurrentSheetProvider>
+  );
 }
 
 /** Stacks sheets above `children` as ordinary views, so toasts and pickers can cover them. */
@@ -61,11 +79,7 @@ export function SheetHost({ children }: PropsWithChildren) {
           aria-hidden={entry !== topEntry}
           style={[StyleSheet.absoluteFill, entry.isClosing && commonStyles.inert]}
         >
-          <CurrentSheetProvider
-            value={{ isClosing: entry.isClosing, closeSheet: () => closeSheet(entry.id) }}
-          >
-            {entry.element}
-          </CurrentSheetProvider>
+          <SheetScope {...entry} onClose={closeSheet} />
         </View>
       ))}
     </OpenSheetProvider>

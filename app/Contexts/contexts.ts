@@ -1,6 +1,7 @@
 import type { Theme } from '@Constants/theme';
 import type { Formatter } from '@Locales/createFormatter';
 import type { AppContext } from '@UseCases/context';
+import type { TFunction } from 'i18next';
 import { createContext, type ReactElement, type RefObject, use } from 'react';
 import { PixelRatio } from 'react-native';
 
@@ -17,6 +18,7 @@ function createRequiredContext<Value>(name: string) {
 export const [AppContextProvider, useAppContext] = createRequiredContext<AppContext>('AppContext');
 export const [FormatterProvider, useFormatter] = createRequiredContext<Formatter>('Formatter');
 export const [ThemeProvider, useTheme] = createRequiredContext<Theme>('Theme');
+export const [TranslateProvider, useTranslate] = createRequiredContext<TFunction>('Translate');
 
 /** Shows an element that renders a `Sheet`, above the screen and any open sheet. */
 export const [OpenSheetProvider, useOpenSheet] =
@@ -24,9 +26,11 @@ export const [OpenSheetProvider, useOpenSheet] =
 
 /** The sheet that contains the calling component. */
 export const [CurrentSheetProvider, useCurrentSheet] = createRequiredContext<{
-  isClosing: boolean;
   closeSheet: () => void;
 }>('CurrentSheet');
+
+/** Apart from `useCurrentSheet`, so that closing a sheet does not render its content. */
+export const IsSheetClosingContext = createContext(false);
 
 /** A ref, so that opening a sheet does not render the screens behind it. */
 export const HasOpenSheetContext = createContext<RefObject<boolean>>({ current: false });

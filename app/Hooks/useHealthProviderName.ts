@@ -1,7 +1,6 @@
-import { useAppContext } from '@Contexts/contexts';
-import { useTranslation } from 'react-i18next';
+import { useAppContext, useTranslate } from '@Contexts/contexts';
 
 export function useHealthProviderName(): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return t(`health.providers.${useAppContext().health.provider}`);
 }

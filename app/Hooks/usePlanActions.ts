@@ -1,5 +1,6 @@
 import { showToast } from '@Components/Toast';
 import { CATEGORIES } from '@Constants/categories';
+import { useTranslate } from '@Contexts/contexts';
 import type { Block, BlockStatus } from '@Domain/Plan/block';
 import type { PlanEdit } from '@Domain/Plan/dayPlan';
 import type { LocalDate } from '@Domain/Time/localDate';
@@ -12,7 +13,6 @@ import { undoPlanEdit } from '@UseCases/Plan/planEdit';
 import { rebuildDay, type RebuildOptions } from '@UseCases/Plan/rebuildDay';
 import { setBlockStatus } from '@UseCases/Plan/setBlockStatus';
 import { isEqual } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 
 import { useRunAction } from './useRunAction';
 import { useShowUndoToast } from './useShowUndoToast';
@@ -24,7 +24,7 @@ interface RebuildPlanOptions extends RebuildOptions {
 
 /** The plan actions that several screens offer. */
 export function usePlanActions() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const runAction = useRunAction();
   const showUndoToast = useShowUndoToast();

@@ -1,15 +1,17 @@
+import { useTranslate } from '@Contexts/contexts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { describeIssue } from '@Locales/describeIssue';
-import { useRef } from 'react';
+import { mapValues, memoize } from 'es-toolkit';
+import { useMemo, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
   type Path,
   type PathValue,
   useForm,
+  type UseFormReturn,
   useWatch,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
 /** The props that every field component takes. */
@@ -28,22 +30,13 @@ export interface ValidatedForm<Values> {
   submitForm(onValid: (values: Values) => unknown): Promise<void>;
 }
 
-/** A form over the same schema that its use case validates with. */
-export function useValidatedForm<Values extends FieldValues>(
-  schema: z.ZodType<Values, Values>,
-  defaultValues: NoInfer<Partial<Values>>,
-): ValidatedForm<Values> {
-  // react-hook-form mutates its state objects, which compiled memoization would miss.
-  'use no memo';
-  const { t } = useTranslation();
-  const { control, formState, handleSubmit, setValue, trigger } = useForm<Values>({
-    resolver: zodResolver(schema, { error: (issue) => describeIssue(t, issue) }),
-    defaultValues: defaultValues as DefaultValues<Values>,
-  });
-  const { errors, isDirty, isSubmitted } = formState;
-  const values = useWatch({ control }) as Values;
-
-  const isSubmitting = useRef(false);
+function createFormActions<Values extends FieldValues>({
+  handleSubmit,
+  setValue,
+  trigger,
+}: Pick<UseFormReturn<Values>, 'handleSubmit' | 'setValue' | 'trigger'>) {
+  let isSubmitting = false;
+  let isSubmitted = false;
 
   function setField(name: keyof Values, value: unknown) {
     setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, { shouldDirty: true });
@@ -52,22 +45,52 @@ export function useValidatedForm<Values extends FieldValues>(
   }
 
   return {
-    values,
-    isDirty,
-    bindField: (name) => ({
-      value: values[name],
-      onChange: (value) => setField(name, value),
-      error: errors[name]?.message as string | undefined,
-    }),
-    setValues: (changes) =>
+    getChangeHandler: memoize((name: keyof Values) => (value: unknown) => setField(name, value)),
+    setValues: (changes: Partial<Values>) =>
       Object.entries(changes).forEach(([name, value]) => setField(name, value)),
-    submitForm: async (onValid) => {
+    submitForm: async (onValid: (values: Values) => unknown) => {
       // Validation is asynchronous, so a double tap would otherwise submit twice.
-      if (isSubmitting.current) return;
-      isSubmitting.current = true;
+      if (isSubmitting) return;
+      isSubmitting = true;
       await handleSubmit((validValues) => onValid(validValues))().finally(() => {
-        isSubmitting.current = false;
+        isSubmitting = false;
+        isSubmitted = true;
       });
     },
   };
+}
+
+/** A form over the same schema that its use case validates with. */
+export function useValidatedForm<Values extends FieldValues>(
+  schema: z.ZodType<Values, Values>,
+  defaultValues: NoInfer<Partial<Values>>,
+): ValidatedForm<Values> {
+  // react-hook-form mutates its state objects, which compiled memoization would miss.
+  'use no memo';
+  const t = useTranslate();
+  const { control, formState, ...methods } = useForm<Values>({
+    resolver: zodResolver(schema, { error: (issue) => describeIssue(t, issue) }),
+    defaultValues: defaultValues as DefaultValues<Values>,
+  });
+  const { errors, isDirty } = formState;
+  const values = useWatch({ control }) as Values;
+  const errorsJson = JSON.stringify(mapValues(errors, (error) => error?.message));
+  const [actions] = useState(() => createFormActions<Values>(methods));
+
+  // The form keeps its identity until a value or an error changes, so fields skip other renders.
+  return useMemo(() => {
+    const { getChangeHandler, setValues, submitForm } = actions;
+    const messages = JSON.parse(errorsJson) as Partial<Record<keyof Values, string>>;
+    return {
+      values,
+      isDirty,
+      setValues,
+      submitForm,
+      bindField: (name) => ({
+        value: values[name],
+        onChange: getChangeHandler(name),
+        error: messages[name],
+      }),
+    };
+  }, [actions, values, isDirty, errorsJson]);
 }

@@ -6,7 +6,13 @@ import { Caption, Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { CATEGORIES, type Category } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
-import { useCurrentSheet, useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
+import {
+  useCurrentSheet,
+  useFormatter,
+  useOpenSheet,
+  useTheme,
+  useTranslate,
+} from '@Contexts/contexts';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useQuery, useToday } from '@Hooks/useQuery';
 import { useNavigation } from '@react-navigation/native';
@@ -16,7 +22,6 @@ import { BlockSheet } from '@Screens/Plan/BlockEdit/BlockSheet';
 import { TaskSheet } from '@Screens/Tasks/TaskSheet';
 import { readTodayIntake } from '@UseCases/Intake/readTodayIntake';
 import { chunk } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 interface AddOption {
@@ -51,7 +56,7 @@ function OptionCard({ category, title, subtitle, onPress }: AddOption) {
 
 /** Reaches everything that can be added or logged, from any tab. */
 export function AddSheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatClockTime, formatInteger, formatMetric } = useFormatter();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();

@@ -2,15 +2,14 @@ import { Icon } from '@Components/Icon';
 import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING } from '@Constants/layout';
-import { useTheme } from '@Contexts/contexts';
+import { useTheme, useTranslate } from '@Contexts/contexts';
 import type { ActiveSession } from '@Domain/Focus/activeSession';
 import { useCountdown } from '@Hooks/useCountdown';
 import { useAppSelector } from '@Store/store';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 function IndicatorPill({ session, onPress }: { session: ActiveSession; onPress: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { tones, colors } = useTheme();
   const { text } = useCountdown(session);
   return (

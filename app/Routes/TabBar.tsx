@@ -4,15 +4,15 @@ import { Row } from '@Components/Stack';
 import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { ADD_BUTTON_RISE, MIN_TOUCH_SIZE, RADIUS, TAB_BAR_HEIGHT } from '@Constants/layout';
-import { useOpenSheet, useTheme } from '@Contexts/contexts';
+import { useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
 
 import { AddSheet } from './AddSheet';
 import { FocusIndicator } from './FocusIndicator';
 import type { TabParams } from './routeParams';
+import { useIdlePreload } from './useIdlePreload';
 
 const ADD_BUTTON_SIZE = 56;
 const NOTCH_WIDTH = 84;
@@ -38,7 +38,7 @@ interface TabButtonProps {
 }
 
 function TabButton({ name, isSelected, onSelect }: TabButtonProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { tones } = useTheme();
   const color = isSelected ? 'onPrimary' : 'tabInactive';
   const label = t(`tabs.${name}`);
@@ -64,10 +64,11 @@ function TabButton({ name, isSelected, onSelect }: TabButtonProps) {
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const openSheet = useOpenSheet();
+  useIdlePreload(navigation);
   const selectedName = state.routeNames[state.index];
   const height = TAB_BAR_HEIGHT + insets.bottom;
   const selectTab = (name: keyof TabParams) => navigation.navigate(name);

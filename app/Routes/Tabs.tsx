@@ -6,12 +6,17 @@ import { PlanScreen } from '@Screens/Plan/PlanScreen';
 
 import type { TabParams } from './routeParams';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Home" getComponent={() => HomeScreen} />
       <Tab.Screen name="Plan" getComponent={() => PlanScreen} />
       <Tab.Screen name="Focus" getComponent={() => FocusScreen} />

@@ -10,3 +10,8 @@ jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
   return { __esModule: true, ...reanimated, useScrollOffset: () => reanimated.useSharedValue(0) };
 });
+
+// React Native has idle callbacks, but its Jest environment does not.
+globalThis.requestIdleCallback = (callback) =>
+  Number(setTimeout(() => callback({ didTimeout: false, timeRemaining: () => 0 })));
+globalThis.cancelIdleCallback = (handle) => clearTimeout(handle);

@@ -1,9 +1,8 @@
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import type { EnergyBand } from '@Domain/Energy/energyCurve';
 import type { Formatter } from '@Locales/createFormatter';
 import type { EnergyForecast } from '@UseCases/Energy/readEnergyForecast';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
 import { DayChart, type DayChartProps } from './DayChart';
 
@@ -29,7 +28,7 @@ export function describePeak(
 }
 
 export function EnergyChart({ forecast, ...chartProps }: EnergyChartProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatter = useFormatter();
   const levels = [...forecast.points, ...(chartProps.referencePoints ?? [])].map(
     ({ level }) => level,

@@ -4,12 +4,11 @@ import { IconBadge } from '@Components/Icon';
 import { Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import type { HealthMetric } from '@Domain/Health/healthDaily';
 import { averageSeries, listValues, type ScoreMetric } from '@Domain/Insights/series';
 import { joinDetails } from '@Locales/joinDetails';
 import { type ComponentProps, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SeriesChart } from './SeriesChart';
@@ -26,7 +25,7 @@ interface SeriesCardProps extends Pick<
 
 /** A metric's chart under its name and figure. Touching a bar shows that day's value. */
 export function SeriesCard({ metric, series, headline, note, ...chartProps }: SeriesCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMetric, formatDate } = useFormatter();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const formatValue = (value: number | null) =>

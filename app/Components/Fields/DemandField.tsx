@@ -1,12 +1,12 @@
 import type { ToneName } from '@Constants/theme';
+import { useTranslate } from '@Contexts/contexts';
 import { type Demand, DEMANDS } from '@Domain/Plan/demand';
 import type { FieldProps } from '@Hooks/useValidatedForm';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentedField } from './ChoiceFields';
 
 export function DemandField(props: FieldProps<Demand> & { tone: ToneName }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <SegmentedField
       {...props}

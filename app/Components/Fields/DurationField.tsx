@@ -2,11 +2,10 @@ import { IconButton } from '@Components/Button';
 import { commonStyles } from '@Components/commonStyles';
 import { Text } from '@Components/Text';
 import type { ToneName } from '@Constants/theme';
-import { useFormatter, useTheme } from '@Contexts/contexts';
+import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import { HOUR_MIN } from '@Domain/Time/units';
 import type { FieldProps } from '@Hooks/useValidatedForm';
 import { clamp } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipField } from './ChoiceFields';
@@ -36,7 +35,7 @@ export function DurationField({
   onChange,
   error,
 }: DurationFieldProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const { formatDuration, formatHours } = useFormatter();
   const changeDuration = (deltaMin: number) =>

@@ -6,7 +6,13 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import type { IconName } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
-import { useAppContext, useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
+import {
+  useAppContext,
+  useFormatter,
+  useOpenSheet,
+  useTheme,
+  useTranslate,
+} from '@Contexts/contexts';
 import { type ClockTime, parseClockTime, toClockTime } from '@Domain/Time/clockTime';
 import {
   type DateRange,
@@ -17,7 +23,6 @@ import {
 import { HOUR_MIN } from '@Domain/Time/units';
 import { useToday } from '@Hooks/useQuery';
 import type { FieldProps } from '@Hooks/useValidatedForm';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Field, fieldStyles } from './Field';
@@ -33,7 +38,7 @@ interface PickerButtonProps {
 }
 
 function PickerButton({ label, icon, text, error, fill, onPress, onClear }: PickerButtonProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   return (
     <Field label={label} error={error} fill={fill}>
@@ -99,7 +104,7 @@ interface DateFieldProps {
 }
 
 export function DateField({ value, onChange, onClear, limits, ...props }: DateFieldProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { DateTimePicker } = useAppContext();
   const { formatRelativeDate } = useFormatter();
   const openSheet = useOpenSheet();

@@ -7,10 +7,9 @@ import { Touchable } from '@Components/Touchable';
 import { CATEGORIES } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
 import type { ColorName } from '@Constants/theme';
-import { useAppContext, useTheme } from '@Contexts/contexts';
+import { useAppContext, useTheme, useTranslate } from '@Contexts/contexts';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FieldError } from './Field';
@@ -31,7 +30,7 @@ interface RatingFieldProps {
 }
 
 export function RatingField({ scale, value, onChange, error }: RatingFieldProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { device } = useAppContext();
   const { colors, tones } = useTheme();
   const isNarrow = useIsNarrow();

@@ -6,6 +6,7 @@ import { Screen } from '@Components/Screen';
 import { Caption } from '@Components/Text';
 import { UpgradePrompt } from '@Components/UpgradePrompt';
 import { CATEGORIES } from '@Constants/categories';
+import { useTranslate } from '@Contexts/contexts';
 import { listValues } from '@Domain/Insights/series';
 import { useQuery } from '@Hooks/useQuery';
 import { useNavigation } from '@react-navigation/native';
@@ -17,14 +18,13 @@ import {
 } from '@UseCases/Insights/readSeries';
 import { readFeatureAccess } from '@UseCases/Premium/entitlementCache';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CorrelationCard } from './Components/CorrelationCard';
 
 type AnalyticsView = 'week' | 'quarter' | 'correlations';
 
 function ScoreCharts({ dayCount }: { dayCount: number }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const charts = useQuery(listScoreSeries, dayCount);
   if (charts.every(({ series }) => listValues(series).length === 0)) {
@@ -41,7 +41,7 @@ function ScoreCharts({ dayCount }: { dayCount: number }) {
 }
 
 function Correlations() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const correlations = useQuery(listCorrelations);
   return (
     <>
@@ -54,7 +54,7 @@ function Correlations() {
 }
 
 export function AnalyticsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const { hasDeepAnalytics } = useQuery(readFeatureAccess);
   const [selectedView, setSelectedView] = useState<AnalyticsView>('week');

@@ -6,7 +6,7 @@ import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
 import { UpgradePrompt } from '@Components/UpgradePrompt';
 import { CATEGORIES, type Category } from '@Constants/categories';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import { AUTOPILOT_TRIGGERS, type AutopilotTrigger } from '@Domain/Autopilot/autopilotRun';
 import { getIntegrityCheckMin } from '@Domain/Autopilot/triggers';
 import { useQuery } from '@Hooks/useQuery';
@@ -18,7 +18,6 @@ import { isAutopilotActive, runAutopilot } from '@UseCases/Autopilot/runAutopilo
 import { getDayFrame } from '@UseCases/Day/currentDay';
 import { readFeatureAccess } from '@UseCases/Premium/entitlementCache';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
-import { useTranslation } from 'react-i18next';
 
 import { describeRunChanges } from './describeRunChanges';
 
@@ -31,7 +30,7 @@ const TRIGGER_CATEGORIES: Record<AutopilotTrigger, Category> = {
 };
 
 export function AutopilotScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateTime, formatMinute } = useFormatter();
   const navigation = useNavigation();
   const runAction = useRunAction();

@@ -10,7 +10,7 @@ import { Row } from '@Components/Stack';
 import { Tag } from '@Components/Tag';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { checkInInputSchema, MAX_NOTE_LENGTH } from '@Domain/CheckIn/checkIn';
 import type { HealthDaily } from '@Domain/Health/healthDaily';
 import type { Recovery } from '@Domain/Scores/recovery';
@@ -29,13 +29,12 @@ import { getToday } from '@UseCases/Day/currentDay';
 import { isSleepExperimentRunning } from '@UseCases/Experiments/readExperiments';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 const SLEEP_PRESETS_MIN = [5, 6, 7, 8, 9].map((hours) => hours * HOUR_MIN);
 
 function HealthTags({ health }: { health: HealthDaily }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatter = useFormatter();
   const providerName = useHealthProviderName();
   const sleep = describeSleep(t, formatter, health);
@@ -55,7 +54,7 @@ function HealthTags({ health }: { health: HealthDaily }) {
 }
 
 function SleepField({ value, onChange }: FieldProps<number | null>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatter();
   const isMeasured = useQuery(isSleepExperimentRunning);
   if (value === null && isMeasured)
@@ -106,7 +105,7 @@ function readRecovery(context: AppContext): Recovery {
 }
 
 export function CheckInScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const runAction = useRunAction();
   const openSheet = useOpenSheet();

@@ -3,15 +3,15 @@ import { RatingField } from '@Components/Fields/RatingField';
 import { Sheet } from '@Components/Sheet';
 import { Caption } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
+import { useTranslate } from '@Contexts/contexts';
 import { moodInputSchema } from '@Domain/CheckIn/moodLog';
 import { useShowUndoToast } from '@Hooks/useShowUndoToast';
 import { useSubmitSheet } from '@Hooks/useSubmitSheet';
 import { useValidatedForm } from '@Hooks/useValidatedForm';
 import { deleteMoodLog, logMood } from '@UseCases/CheckIn/logMood';
-import { useTranslation } from 'react-i18next';
 
 export function MoodSheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showUndoToast = useShowUndoToast();
   const form = useValidatedForm(moodInputSchema, { mood: null, energy: null });
   const saveMood = useSubmitSheet(form, (context, input) => {

@@ -4,21 +4,24 @@ import { Notice } from '@Components/Notice';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
 import { CATEGORIES } from '@Constants/categories';
+import { useTranslate } from '@Contexts/contexts';
 import { useQuery } from '@Hooks/useQuery';
 import { exportData } from '@UseCases/Data/exportData';
 import { countUserRecords } from '@UseCases/Data/importData';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RecordCountList } from './Components/CountList';
 import { useDataAction } from './hooks/useDataAction';
 import { useLastExportText } from './hooks/useLastExportText';
 
+function ExportContents() {
+  return <RecordCountList counts={useQuery(countUserRecords)} />;
+}
+
 export function ExportScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isBusy, failure, runDataAction } = useDataAction();
   const [wasShared, setWasShared] = useState(false);
-  const counts = useQuery(countUserRecords);
   const lastExportText = useLastExportText();
   return (
     <Screen
@@ -48,7 +51,7 @@ export function ExportScreen() {
         message={t(wasShared ? 'data.exported' : 'data.keepSafe')}
       />
       <SectionHeader title={t('data.contents')} />
-      <RecordCountList counts={counts} />
+      <ExportContents />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { Notice } from '@Components/Notice';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
 import { CATEGORIES } from '@Constants/categories';
-import { useAppContext, useFormatter } from '@Contexts/contexts';
+import { useAppContext, useFormatter, useTranslate } from '@Contexts/contexts';
 import { useLeaveScreen } from '@Hooks/useLeaveScreen';
 import { countFileRecords, importData, type ImportReport } from '@UseCases/Data/importData';
 import {
@@ -15,19 +15,19 @@ import {
   openImportFile,
 } from '@UseCases/Data/openImportFile';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CountList, RecordCountList } from './Components/CountList';
 import { useDataAction } from './hooks/useDataAction';
 
 function ImportSummary({ report }: { report: ImportReport }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const leaveScreen = useLeaveScreen();
   const shownCounts = (
     ['addedCount', 'existingCount', 'overlapCount', 'missingImageCount'] as const
   ).filter((name) => name === 'addedCount' || report[name] > 0);
   return (
     <Screen
+      isImmediate
       title={t('data.import')}
       footer={<Button label={t('common.done')} onPress={leaveScreen} />}
     >
@@ -44,7 +44,7 @@ function ImportSummary({ report }: { report: ImportReport }) {
 }
 
 export function ImportScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateTime } = useFormatter();
   const context = useAppContext();
   const { isBusy, failure, runDataAction } = useDataAction();
@@ -56,6 +56,7 @@ export function ImportScreen() {
   if (report) return <ImportSummary report={report} />;
   return (
     <Screen
+      isImmediate
       title={t('data.import')}
       footer={
         <>

@@ -9,7 +9,7 @@ import { Sheet } from '@Components/Sheet';
 import { Caption, Text } from '@Components/Text';
 import { UpgradePrompt } from '@Components/UpgradePrompt';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { listEnergyBands } from '@Domain/Energy/energyCurve';
 import { getLength } from '@Domain/Time/interval';
 import { shiftDate } from '@Domain/Time/localDate';
@@ -25,14 +25,13 @@ import { readCaffeineForecast } from '@UseCases/Intake/readTodayIntake';
 import { readFeatureAccess } from '@UseCases/Premium/entitlementCache';
 import { maxBy } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CurveCard } from './Components/CurveCard';
 
 const WIND_DOWN_MIN = 90;
 
 function WindowList({ forecast, isToday }: { forecast: EnergyForecast; isToday: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatter = useFormatter();
   const { bedtimeMg } = useQuery(readCaffeineForecast);
   const { curve, waking, limitMin } = forecast;
@@ -76,7 +75,7 @@ function WindowList({ forecast, isToday }: { forecast: EnergyForecast; isToday: 
 }
 
 export function EnergyTwinScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const today = useToday();

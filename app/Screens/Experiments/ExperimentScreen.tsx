@@ -8,7 +8,7 @@ import { Row } from '@Components/Stack';
 import { StatTile } from '@Components/StatTile';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES, type Category } from '@Constants/categories';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import { MIN_PERIOD_VALUE_COUNT, type PeriodComparison } from '@Domain/Insights/comparePeriods';
 import { useQuery } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
@@ -23,7 +23,6 @@ import {
   saveExperiment,
 } from '@UseCases/Experiments/editExperiments';
 import { readExperimentResult } from '@UseCases/Experiments/readExperiments';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeExperimentProgress } from './describeProgress';
@@ -39,7 +38,7 @@ const VERDICT_CATEGORIES: Record<PeriodComparison['verdict'] | 'running' | 'canc
   };
 
 export function ExperimentScreen({ route }: ScreenRouteProps<'Experiment'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useNavigation();
   const runAction = useRunAction();

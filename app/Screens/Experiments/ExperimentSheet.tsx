@@ -6,6 +6,7 @@ import { Notice } from '@Components/Notice';
 import { Sheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
 import { CATEGORIES } from '@Constants/categories';
+import { useTranslate } from '@Contexts/contexts';
 import { MIN_PERIOD_VALUE_COUNT } from '@Domain/Insights/comparePeriods';
 import {
   EXPERIMENT_METRICS,
@@ -17,10 +18,9 @@ import { useSubmitSheet } from '@Hooks/useSubmitSheet';
 import { useValidatedForm } from '@Hooks/useValidatedForm';
 import { startExperiment } from '@UseCases/Experiments/editExperiments';
 import { isBaselineTooShort } from '@UseCases/Experiments/readExperiments';
-import { useTranslation } from 'react-i18next';
 
 export function ExperimentSheet({ template }: { template?: Partial<ExperimentInput> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const today = useToday();
   const form = useValidatedForm(experimentInputSchema, {
     change: '',

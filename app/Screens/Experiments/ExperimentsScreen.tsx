@@ -6,12 +6,11 @@ import { ListRow } from '@Components/ListRow';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { useQuery } from '@Hooks/useQuery';
 import { joinDetails } from '@Locales/joinDetails';
 import { useNavigation } from '@react-navigation/native';
 import { type ExperimentView, listExperimentViews } from '@UseCases/Experiments/readExperiments';
-import { useTranslation } from 'react-i18next';
 
 import { describeExperimentProgress } from './describeProgress';
 import { ExperimentSheet } from './ExperimentSheet';
@@ -23,7 +22,7 @@ const TEMPLATES = [
 ] as const;
 
 function ExperimentRow({ view }: { view: ExperimentView }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useNavigation();
   const { id, change, metric, status, days } = view.experiment;
@@ -45,7 +44,7 @@ function ExperimentRow({ view }: { view: ExperimentView }) {
 }
 
 export function ExperimentsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const openSheet = useOpenSheet();
   const views = useQuery(listExperimentViews);
   return (

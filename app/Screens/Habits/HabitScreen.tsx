@@ -7,7 +7,7 @@ import { Row } from '@Components/Stack';
 import { StatTile } from '@Components/StatTile';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import type { Habit } from '@Domain/Habits/habit';
 import type { HabitDay } from '@Domain/Habits/habitDay';
 import { useQuery } from '@Hooks/useQuery';
@@ -20,7 +20,6 @@ import type { AppContext } from '@UseCases/context';
 import { deleteHabit, setHabitArchived } from '@UseCases/Habits/editHabits';
 import { canActivateHabit } from '@UseCases/Habits/habitAccess';
 import { readHabitHistory } from '@UseCases/Habits/readHabits';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { HabitWeek } from './Components/HabitWeek';
@@ -38,7 +37,7 @@ function HabitActions({
   today: HabitDay;
   isEditable: boolean;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const runAction = useRunAction();
   const openSheet = useOpenSheet();
@@ -97,7 +96,7 @@ function HabitActions({
 }
 
 export function HabitScreen({ route }: ScreenRouteProps<'Habit'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();

@@ -5,16 +5,16 @@ import { TextField } from '@Components/Fields/TextField';
 import { WeekdayField } from '@Components/Fields/WeekdayField';
 import { Sheet } from '@Components/Sheet';
 import { Caption } from '@Components/Text';
+import { useTranslate } from '@Contexts/contexts';
 import { type Habit, HABIT_WINDOWS, habitInputSchema } from '@Domain/Habits/habit';
 import { useSubmitSheet } from '@Hooks/useSubmitSheet';
 import { useValidatedForm } from '@Hooks/useValidatedForm';
 import { addHabit, updateHabit } from '@UseCases/Habits/editHabits';
 import { range } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 
 /** Edits `habit`, or adds a habit without it. */
 export function HabitSheet({ habit }: { habit?: Habit }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const form = useValidatedForm(
     habitInputSchema,
     habit ?? { name: '', weekdays: range(7), window: 'morning', durationMin: 15 },

@@ -7,20 +7,19 @@ import { Screen, useBottomClearance } from '@Components/Screen';
 import { Text } from '@Components/Text';
 import { UpgradePrompt } from '@Components/UpgradePrompt';
 import { CATEGORIES } from '@Constants/categories';
-import { useOpenSheet } from '@Contexts/contexts';
+import { useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { useQuery } from '@Hooks/useQuery';
 import { useNavigation } from '@react-navigation/native';
 import { canActivateHabit } from '@UseCases/Habits/habitAccess';
 import { listHabitViews, readTodayHabitProgress } from '@UseCases/Habits/readHabits';
 import { sortBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { HabitCard } from './Components/HabitCard';
 import { HabitSheet } from './HabitSheet';
 
 export function HabitsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const views = useQuery(listHabitViews);

@@ -3,7 +3,7 @@ import { SeriesCard } from '@Components/Charts/SeriesCard';
 import { Disclaimer } from '@Components/Disclaimer';
 import { Screen } from '@Components/Screen';
 import { ChoiceSheet } from '@Components/Sheet';
-import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import type { HealthMetric } from '@Domain/Health/healthDaily';
 import { type DailyValue, listValues } from '@Domain/Insights/series';
 import { useHealthProviderName } from '@Hooks/useHealthProviderName';
@@ -12,13 +12,12 @@ import { useRefreshControl } from '@Hooks/useRefreshControl';
 import { useRunAction } from '@Hooks/useRunAction';
 import { unlinkHealth } from '@UseCases/Health/linkHealth';
 import { readHealthHistory, readHealthLinkStatus } from '@UseCases/Health/readHealth';
-import { useTranslation } from 'react-i18next';
 
 import { HealthIntroduction } from './Components/HealthIntroduction';
 import { SyncStatus } from './Components/SyncStatus';
 
 function HealthCharts() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMetric } = useFormatter();
   const { recovery, metrics } = useQuery(readHealthHistory);
   const { health, hrvMedianMs } = recovery;
@@ -43,7 +42,7 @@ function HealthCharts() {
 }
 
 function UnlinkButton() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   const openSheet = useOpenSheet();
   const runUnlink = (shouldDeleteData: boolean) =>

@@ -5,7 +5,7 @@ import { ListRow } from '@Components/ListRow';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
 import { TabHeader } from '@Components/TabHeader';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import type { CheckIn } from '@Domain/CheckIn/checkIn';
 import { wrapMinute } from '@Domain/Time/clockTime';
 import { HOUR_MIN } from '@Domain/Time/units';
@@ -14,7 +14,6 @@ import { useRefreshControl } from '@Hooks/useRefreshControl';
 import { useNavigation } from '@react-navigation/native';
 import { HealthRow } from '@Screens/Health/Components/HealthRow';
 import { readTodayOverview } from '@UseCases/Scores/readTodayOverview';
-import { useTranslation } from 'react-i18next';
 
 import { AutopilotNotice } from './Components/AutopilotNotice';
 import { QuickLog } from './Components/QuickLog';
@@ -29,7 +28,7 @@ function getDayPart(nowMin: number) {
 }
 
 function CheckInRow({ checkIn }: { checkIn: CheckIn | null }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   return (
     <ListCard>
@@ -45,7 +44,7 @@ function CheckInRow({ checkIn }: { checkIn: CheckIn | null }) {
 }
 
 export function HomeScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate } = useFormatter();
   const navigation = useNavigation();
   const overview = useQuery(readTodayOverview);

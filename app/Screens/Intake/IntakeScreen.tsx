@@ -12,14 +12,13 @@ import { Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
 import type { ColorName } from '@Constants/theme';
-import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import type { IntakeKind, IntakeLog } from '@Domain/Intake/intakeLog';
 import { useQuery } from '@Hooks/useQuery';
 import { joinDetails } from '@Locales/joinDetails';
 import { SettingsSheet } from '@Screens/Settings/SettingsSheet';
 import { deleteIntakeLog, saveIntakeLog } from '@UseCases/Intake/logIntake';
 import { readTodayIntake } from '@UseCases/Intake/readTodayIntake';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CaffeineCard } from './Components/CaffeineCard';
@@ -34,7 +33,7 @@ interface BudgetCardProps {
 }
 
 function BudgetCard({ kind, value, target, status, statusColor }: BudgetCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatInteger, formatMetric } = useFormatter();
   const openSheet = useOpenSheet();
   const { icon, tone } = CATEGORIES[kind];
@@ -70,7 +69,7 @@ function BudgetCard({ kind, value, target, status, statusColor }: BudgetCardProp
 }
 
 function EntryRow({ log, isLate }: { log: IntakeLog; isLate: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMetric, formatTimestamp } = useFormatter();
   const title = joinDetails([
     log.drinkType ? t(`intake.drinks.${log.drinkType}`) : t(`metrics.${log.kind}`),
@@ -95,7 +94,7 @@ function EntryRow({ log, isLate }: { log: IntakeLog; isLate: boolean }) {
 }
 
 export function IntakeScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMetric } = useFormatter();
   const openSheet = useOpenSheet();
   const { budget, totals, entries } = useQuery(readTodayIntake);

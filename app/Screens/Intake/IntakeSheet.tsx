@@ -5,7 +5,7 @@ import { NumberField } from '@Components/Fields/TextField';
 import { Sheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
 import { CATEGORIES } from '@Constants/categories';
-import { useAppContext, useFormatter } from '@Contexts/contexts';
+import { useAppContext, useFormatter, useTranslate } from '@Contexts/contexts';
 import {
   AMOUNT_SCHEMAS,
   CAFFEINE_MG_BY_DRINK,
@@ -22,7 +22,6 @@ import type { AppContext } from '@UseCases/context';
 import { getNowMin } from '@UseCases/Day/currentDay';
 import { isFutureTime, logIntake } from '@UseCases/Intake/logIntake';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { useAnnounceDrink } from './hooks/useLogDrink';
@@ -41,7 +40,7 @@ function createFormSchema(context: AppContext, kind: IntakeKind) {
 
 /** Logs any amount or drink, now or earlier today. */
 export function IntakeSheet({ kind }: { kind: IntakeKind }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMetric } = useFormatter();
   const context = useAppContext();
   const announceDrink = useAnnounceDrink();

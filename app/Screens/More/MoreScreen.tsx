@@ -1,5 +1,6 @@
 import { ListCard } from '@Components/Card';
 import { describePeak } from '@Components/Charts/EnergyChart';
+import { DeferredMount } from '@Components/DeferredMount';
 import { Icon } from '@Components/Icon';
 import { ListRow } from '@Components/ListRow';
 import { Screen } from '@Components/Screen';
@@ -8,7 +9,7 @@ import { TabHeader } from '@Components/TabHeader';
 import { Tag } from '@Components/Tag';
 import { UpgradePrompt } from '@Components/UpgradePrompt';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useQuery } from '@Hooks/useQuery';
 import { joinDetails } from '@Locales/joinDetails';
@@ -20,14 +21,13 @@ import { getToday } from '@UseCases/Day/currentDay';
 import { readEnergyForecast } from '@UseCases/Energy/readEnergyForecast';
 import { findRunningExperiment } from '@UseCases/Experiments/readExperiments';
 import { readTodayHabitProgress } from '@UseCases/Habits/readHabits';
-import { readWeeklyReview } from '@UseCases/Insights/readWeeklyReview';
+import { readWeek } from '@UseCases/Insights/readWeeklyReview';
 import { readFeatureAccess } from '@UseCases/Premium/entitlementCache';
 import { countVisionCards } from '@UseCases/Vision/visionCards';
-import { useTranslation } from 'react-i18next';
 
 function readSummaries(context: AppContext) {
   const experiment = findRunningExperiment(context);
-  const { week } = readWeeklyReview(context, 0);
+  const today = getToday(context);
   return {
     habits: readTodayHabitProgress(context),
     experimentProgress: experiment && {
@@ -35,15 +35,15 @@ function readSummaries(context: AppContext) {
       dayCount: experiment.experiment.days,
     },
     cardCount: countVisionCards(context),
-    weekFocusMin: week.focusMin,
+    weekFocusMin: readWeek(context, today, today).focusMin,
     isAutopilotOn: isAutopilotActive(context),
     access: readFeatureAccess(context),
-    forecast: readEnergyForecast(context, getToday(context)),
+    forecast: readEnergyForecast(context, today),
   };
 }
 
-export function MoreScreen() {
-  const { t } = useTranslation();
+function MoreList() {
+  const t = useTranslate();
   const formatter = useFormatter();
   const { navigate } = useNavigation();
   const { habits, experimentProgress, cardCount, weekFocusMin, isAutopilotOn, access, forecast } =
@@ -57,7 +57,7 @@ export function MoreScreen() {
       <Tag tone="amber" label={t('paywall.title')} />
     ));
   return (
-    <Screen header={<TabHeader overline={t('more.overline')} title={t('tabs.More')} />}>
+    <>
       <SectionHeader title={t('more.grow')} />
       <ListCard>
         <ListRow
@@ -138,6 +138,17 @@ export function MoreScreen() {
         />
       </ListCard>
       <UpgradePrompt name="premium" />
+    </>
+  );
+}
+
+export function MoreScreen() {
+  const t = useTranslate();
+  return (
+    <Screen header={<TabHeader overline={t('more.overline')} title={t('tabs.More')} />}>
+      <DeferredMount>
+        <MoreList />
+      </DeferredMount>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { Introduction } from '@Components/EmptyState';
 import { Screen } from '@Components/Screen';
 import { Row } from '@Components/Stack';
 import { CATEGORIES } from '@Constants/categories';
-import { useTheme } from '@Contexts/contexts';
+import { useTheme, useTranslate } from '@Contexts/contexts';
 import { type Settings, settingsSchema } from '@Domain/Settings/settings';
 import { useBackButton } from '@Hooks/useBackButton';
 import { useQuery } from '@Hooks/useQuery';
@@ -17,7 +17,6 @@ import { readSettings } from '@UseCases/Settings/readSettings';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
 import { omit } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FinishStep } from './Components/FinishStep';
@@ -38,7 +37,7 @@ function StepContent({
   step: (typeof STEPS)[number];
   form: ValidatedForm<Settings>;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (step === 'welcome') return <WelcomeStep />;
   if (step === 'health') return <HealthIntroduction />;
   if (step === 'finish') return <FinishStep />;
@@ -57,7 +56,7 @@ function StepContent({
 }
 
 function StepDots({ stepIndex }: { stepIndex: number }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   return (
     <Row
@@ -81,7 +80,7 @@ function StepDots({ stepIndex }: { stepIndex: number }) {
 }
 
 export function OnboardingScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const runAction = useRunAction();
   const form = useValidatedForm(settingsSchema, useQuery(readSettings));

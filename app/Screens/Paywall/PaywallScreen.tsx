@@ -9,7 +9,7 @@ import { LoadingState } from '@Components/Spinner';
 import { Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import type { Entitlement } from '@Domain/Premium/entitlement';
 import { PREMIUM_FEATURES } from '@Domain/Premium/featureAccess';
 import type { Product, ProductId } from '@Domain/Premium/product';
@@ -31,14 +31,13 @@ import {
 } from '@UseCases/Premium/purchasePremium';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OutcomeNotice } from './Components/OutcomeNotice';
 import { describePrice, ProductList } from './Components/ProductList';
 
 function Benefits({ headline }: { headline?: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isNarrow = useIsNarrow();
   return (
     <GradientCard isTall>
@@ -63,7 +62,7 @@ function Benefits({ headline }: { headline?: string }) {
 }
 
 function ManageButton() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   return (
     <Button
@@ -76,7 +75,7 @@ function ManageButton() {
 }
 
 function PremiumStatus({ entitlement, isNew }: { entitlement: Entitlement; isNew: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateTime } = useFormatter();
   const leaveScreen = useLeaveScreen();
   const { kind, expiresAt } = entitlement;
@@ -86,6 +85,7 @@ function PremiumStatus({ entitlement, isNew }: { entitlement: Entitlement; isNew
   ]).join('\n');
   return (
     <Screen
+      isImmediate
       title={t('paywall.title')}
       footer={<Button label={t('common.continue')} onPress={leaveScreen} />}
     >
@@ -101,7 +101,7 @@ function PremiumStatus({ entitlement, isNew }: { entitlement: Entitlement; isNew
 }
 
 function Offer({ source }: { source: PromptName }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isBusy, runBusyAction } = useBusyAction();
   const { status, data: products = [], reloadQuery } = useDeviceQuery(fetchProducts);
   const [selectedId, setSelectedId] = useState<ProductId>('yearly');
@@ -121,6 +121,7 @@ function Offer({ source }: { source: PromptName }) {
 
   return (
     <Screen
+      isImmediate
       title={t('paywall.title')}
       footer={
         (product || outcome) && (

@@ -1,8 +1,9 @@
 import { Button, IconButton } from '@Components/Button';
 import { commonStyles } from '@Components/commonStyles';
+import { DeferredMount } from '@Components/DeferredMount';
 import { Screen } from '@Components/Screen';
 import { TabHeader } from '@Components/TabHeader';
-import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useQuery, useToday } from '@Hooks/useQuery';
 import { joinDetails } from '@Locales/joinDetails';
@@ -10,7 +11,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ScreenRouteProps } from '@Routes/routeParams';
 import { readTimeline } from '@UseCases/Plan/readTimeline';
 import { countOpenTasks } from '@UseCases/Tasks/readTaskGroups';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { BlockSheet } from './BlockEdit/BlockSheet';
@@ -21,7 +22,7 @@ import { useSelectedDate } from './hooks/useSelectedDate';
 import { TimelineView } from './Timeline/TimelineView';
 
 export function PlanScreen({ route }: ScreenRouteProps<'Plan'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate, formatRelativeDate } = useFormatter();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
@@ -29,6 +30,9 @@ export function PlanScreen({ route }: ScreenRouteProps<'Plan'>) {
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today, route.params);
   const timeline = useQuery(readTimeline, date);
+  const deferredTimeline = useDeferredValue(timeline);
+  // Another date replaces every tile, so the header and the date strip change first.
+  const shownTimeline = deferredTimeline.schedule.frame.date === date ? timeline : deferredTimeline;
   const openTaskCount = useQuery(countOpenTasks);
 
   return (
@@ -55,14 +59,16 @@ export function PlanScreen({ route }: ScreenRouteProps<'Plan'>) {
         </TabHeader>
       }
     >
-      <DateStrip today={today} selectedDate={date} onSelect={selectDate} />
-      <RebuildBar timeline={timeline} />
-      <View style={commonStyles.fill}>
-        <TimelineView timeline={timeline} isToday={date === today} />
-        {timeline.views.length + timeline.busyTimes.length === 0 && (
-          <EmptyDayHint isPast={timeline.isPast} />
-        )}
-      </View>
+      <DeferredMount>
+        <DateStrip today={today} selectedDate={date} onSelect={selectDate} />
+        <RebuildBar timeline={timeline} />
+        <View style={commonStyles.fill}>
+          <TimelineView timeline={shownTimeline} today={today} />
+          {shownTimeline.views.length + shownTimeline.busyTimes.length === 0 && (
+            <EmptyDayHint isPast={shownTimeline.isPast} />
+          )}
+        </View>
+      </DeferredMount>
     </Screen>
   );
 }

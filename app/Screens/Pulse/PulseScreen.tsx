@@ -7,6 +7,7 @@ import { Screen } from '@Components/Screen';
 import { Column } from '@Components/Stack';
 import { Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
+import { useTranslate } from '@Contexts/contexts';
 import { estimatePulse, type PulseEstimate } from '@Domain/Pulse/estimatePulse';
 import { useDeviceQuery } from '@Hooks/useDeviceQuery';
 import { useRunAction } from '@Hooks/useRunAction';
@@ -14,7 +15,6 @@ import { useIsFocused } from '@react-navigation/native';
 import type { PermissionStatus } from '@Services/PermissionStatus';
 import type { AppContext } from '@UseCases/context';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FingerIllustration } from './Components/FingerIllustration';
 import { PulseHistory } from './Components/PulseHistory';
@@ -31,7 +31,7 @@ type PulseStage =
   | { name: 'result'; estimate: PulseEstimate };
 
 export function PulseScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   const isFocused = useIsFocused();
   const { data: permission, reloadQuery } = useDeviceQuery(fetchCameraPermission);
@@ -68,6 +68,7 @@ export function PulseScreen() {
   };
   return (
     <Screen
+      isImmediate
       title={t('pulse.title')}
       footer={
         problem === 'idle' && (

@@ -5,13 +5,13 @@ import { Screen } from '@Components/Screen';
 import { CATEGORIES } from '@Constants/categories';
 import { DARK_THEME, LIGHT_THEME } from '@Constants/theme';
 import { ThemeProvider } from '@Contexts/contexts';
+import { TranslationProvider } from '@Contexts/TranslationProvider';
 import { selectLocale } from '@Domain/Settings/settings';
 import { createI18n } from '@Locales/createI18n';
 import { describeError } from '@Locales/describeError';
 import type { Services } from '@Services/Services';
 import { shareDatabaseFile } from '@UseCases/Data/shareFiles';
 import { useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
 export type RecoveryProblem = 'database' | 'newerDatabase' | 'crash';
@@ -37,7 +37,7 @@ export function RecoveryScreen({ services, problem, language, onRetry }: Recover
   const shareFile = () =>
     shareDatabaseFile(services).catch((error) => setShareError(describeError(t, error)));
   return (
-    <I18nextProvider i18n={i18n}>
+    <TranslationProvider i18n={i18n}>
       <ThemeProvider value={isDark ? DARK_THEME : LIGHT_THEME}>
         <Screen>
           <EmptyState
@@ -56,6 +56,6 @@ export function RecoveryScreen({ services, problem, language, onRetry }: Recover
           </EmptyState>
         </Screen>
       </ThemeProvider>
-    </I18nextProvider>
+    </TranslationProvider>
   );
 }

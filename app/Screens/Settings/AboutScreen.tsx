@@ -4,12 +4,12 @@ import { Screen } from '@Components/Screen';
 import { Column } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@Contexts/contexts';
 
 import appConfig from '../../../app.json';
 
 export function AboutScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen title={t('about.title')}>
       <Column align="center" gap={4}>

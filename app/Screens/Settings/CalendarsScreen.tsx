@@ -6,6 +6,7 @@ import { Screen } from '@Components/Screen';
 import { LoadingState } from '@Components/Spinner';
 import { Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
+import { useTranslate } from '@Contexts/contexts';
 import { useDeviceQuery } from '@Hooks/useDeviceQuery';
 import { useQuery } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
@@ -19,10 +20,9 @@ import {
 } from '@UseCases/Calendar/syncCalendar';
 import { readSettings } from '@UseCases/Settings/readSettings';
 import { xor } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 
 function CalendarList({ calendars }: { calendars: DeviceCalendar[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   const { calendarIds } = useQuery(readSettings);
   const hasFailed = useAppSelector(({ device }) => device.hasCalendarFailed);
@@ -60,7 +60,7 @@ function CalendarList({ calendars }: { calendars: DeviceCalendar[] }) {
 }
 
 function CalendarsContent() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   const { status, data, reloadQuery } = useDeviceQuery(fetchCalendarChoices);
   if (status === 'loading') return <LoadingState message={t('common.loading')} />;
@@ -90,7 +90,7 @@ function CalendarsContent() {
 }
 
 export function CalendarsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen title={t('calendars.title')}>
       <CalendarsContent />

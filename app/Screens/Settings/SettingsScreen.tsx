@@ -5,7 +5,7 @@ import { ListRow } from '@Components/ListRow';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { type Settings, THEME_PREFERENCES } from '@Domain/Settings/settings';
 import type { ClockTime } from '@Domain/Time/clockTime';
 import { useQuery } from '@Hooks/useQuery';
@@ -17,7 +17,6 @@ import { HealthRow } from '@Screens/Health/Components/HealthRow';
 import { readFeatureAccess } from '@UseCases/Premium/entitlementCache';
 import { readSettings } from '@UseCases/Settings/readSettings';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
-import { useTranslation } from 'react-i18next';
 
 import { DataRows } from './Components/DataRows';
 import { LanguageField } from './Components/LanguageField';
@@ -26,7 +25,7 @@ import type { SettingsSection } from './Components/SettingsFields';
 import { SettingsSheet } from './SettingsSheet';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatter = useFormatter();
   const { formatClockTime, formatMetric } = formatter;
   const navigation = useNavigation();

@@ -10,7 +10,7 @@ import { StatTile } from '@Components/StatTile';
 import { Caption, Text } from '@Components/Text';
 import { showToast } from '@Components/Toast';
 import { CATEGORIES } from '@Constants/categories';
-import { useAppContext, useFormatter } from '@Contexts/contexts';
+import { useAppContext, useFormatter, useTranslate } from '@Contexts/contexts';
 import { calculateBodyBattery } from '@Domain/Scores/bodyBattery';
 import { calculateIntegrity, sumFocusMin } from '@Domain/Scores/integrity';
 import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
@@ -25,7 +25,6 @@ import { rebuildDay } from '@UseCases/Plan/rebuildDay';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
 import { closeDay, getShutdownDate } from '@UseCases/Shutdown/closeDay';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DayReview } from './Components/DayReview';
@@ -47,7 +46,7 @@ function readDayScores(context: AppContext, date: LocalDate) {
 }
 
 function NextDayPreview({ date }: { date: LocalDate }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   const { announceEdit } = usePlanActions();
   const { views, summary } = useQuery(readTimeline, date);
@@ -83,7 +82,7 @@ function NextDayPreview({ date }: { date: LocalDate }) {
 }
 
 export function ShutdownScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatHours, formatDate } = useFormatter();
   const context = useAppContext();
   const runAction = useRunAction();

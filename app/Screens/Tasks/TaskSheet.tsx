@@ -7,7 +7,7 @@ import { TextField } from '@Components/Fields/TextField';
 import { Sheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
 import { showToast } from '@Components/Toast';
-import { useCurrentSheet } from '@Contexts/contexts';
+import { useCurrentSheet, useTranslate } from '@Contexts/contexts';
 import {
   MAX_TASK_MIN,
   MIN_TASK_MIN,
@@ -25,11 +25,10 @@ import { useValidatedForm } from '@Hooks/useValidatedForm';
 import type { AppContext } from '@UseCases/context';
 import { deleteTask, restoreTask } from '@UseCases/Tasks/deleteTask';
 import { addTasks, readTaskDefaults, updateTask } from '@UseCases/Tasks/editTasks';
-import { useTranslation } from 'react-i18next';
 
 /** Edits `task`, or adds a task without it. */
 export function TaskSheet({ task }: { task?: Task }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   const showUndoToast = useShowUndoToast();
   const { closeSheet } = useCurrentSheet();

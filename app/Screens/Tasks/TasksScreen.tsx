@@ -5,11 +5,10 @@ import { Screen, useBottomClearance } from '@Components/Screen';
 import { Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
 import { GAP } from '@Constants/layout';
-import { useOpenSheet } from '@Contexts/contexts';
+import { useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery, useToday } from '@Hooks/useQuery';
 import { readTaskGroups } from '@UseCases/Tasks/readTaskGroups';
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { RapidEntry } from './Components/RapidEntry';
@@ -17,7 +16,7 @@ import { TaskRow } from './Components/TaskRow';
 import { TaskSheet } from './TaskSheet';
 
 export function TasksScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const openSheet = useOpenSheet();
   const { rebuildPlan } = usePlanActions();
   const today = useToday();
@@ -48,6 +47,8 @@ export function TasksScreen() {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         stickySectionHeadersEnabled={false}
+        initialNumToRender={14}
+        maxToRenderPerBatch={4}
         windowSize={5}
         contentContainerStyle={[
           commonStyles.grow,

@@ -3,18 +3,17 @@ import { EmptyState } from '@Components/EmptyState';
 import { Screen } from '@Components/Screen';
 import { Caption } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
-import { useOpenSheet } from '@Contexts/contexts';
+import { useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { useBusyAction } from '@Hooks/useBusyAction';
 import { useQuery } from '@Hooks/useQuery';
 import type { AppContext } from '@UseCases/context';
 import { addVisionCard, listVisionCards } from '@UseCases/Vision/visionCards';
-import { useTranslation } from 'react-i18next';
 
 import { CardGrid } from './Components/CardGrid';
 import { VisionCardSheet } from './VisionCardSheet';
 
 export function VisionBoardScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const openSheet = useOpenSheet();
   const { isBusy, runBusyAction } = useBusyAction();
   const cards = useQuery(listVisionCards);

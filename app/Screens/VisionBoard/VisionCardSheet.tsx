@@ -1,20 +1,19 @@
 import { Button, IconButton } from '@Components/Button';
 import { TextField } from '@Components/Fields/TextField';
 import { ChoiceSheet, Sheet } from '@Components/Sheet';
-import { useCurrentSheet, useOpenSheet } from '@Contexts/contexts';
+import { useCurrentSheet, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { captionInputSchema, MAX_CAPTION_LENGTH, type VisionCard } from '@Domain/Vision/visionCard';
 import { useRunAction } from '@Hooks/useRunAction';
 import { useSubmitSheet } from '@Hooks/useSubmitSheet';
 import { useValidatedForm } from '@Hooks/useValidatedForm';
 import type { AppContext } from '@UseCases/context';
 import { deleteVisionCard, setCardCaption } from '@UseCases/Vision/visionCards';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CardImage } from './Components/CardImage';
 
 export function VisionCardSheet({ card }: { card: VisionCard }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   const openSheet = useOpenSheet();
   const { closeSheet } = useCurrentSheet();

@@ -7,7 +7,7 @@ import { Row } from '@Components/Stack';
 import { Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
-import { useFormatter, useTheme } from '@Contexts/contexts';
+import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import { useBusyAction } from '@Hooks/useBusyAction';
 import { useQuery, useToday } from '@Hooks/useQuery';
 import { formatSigned } from '@Locales/formatSigned';
@@ -22,14 +22,13 @@ import {
   type WeeklyReview,
 } from '@UseCases/Insights/readWeeklyReview';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WEEK_FIGURES, WeekCard } from './Components/WeekCard';
 
 function Highlights({ review }: { review: WeeklyReview }) {
   const { week, finishedDays, previousWeek, bestDaySleepMin } = review;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatter = useFormatter();
   const experimentView = useQuery(findRunningExperiment);
   const isCurrentWeek = useToday() <= week.range.lastDate;
@@ -77,7 +76,7 @@ function Highlights({ review }: { review: WeeklyReview }) {
 }
 
 export function WeeklyReviewScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const { isBusy, runBusyAction } = useBusyAction();
   const [weeksAgo, setWeeksAgo] = useState(useQuery(getInitialWeeksAgo));

@@ -8,14 +8,13 @@ import { IconBadge } from '@Components/Icon';
 import { Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter, useTheme } from '@Contexts/contexts';
+import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import { type CorrelationMetric, MIN_PAIR_COUNT } from '@Domain/Insights/correlation';
 import { useCardContentWidth } from '@Hooks/useContentWidth';
 import type { CorrelationView } from '@UseCases/Insights/readSeries';
 import { minBy } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { G, Path } from 'react-native-svg';
 
@@ -28,7 +27,7 @@ function ScatterChart({
   correlation: CorrelationView;
   summary: string;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, tones } = useTheme();
   const formatter = useFormatter();
   const width = useCardContentWidth();
@@ -109,7 +108,7 @@ function describeCorrelation(
 }
 
 export function CorrelationCard({ correlation }: { correlation: CorrelationView }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { name, x, points, verdict } = correlation;
   const summary = describeCorrelation(t, correlation);
   return (

@@ -4,10 +4,9 @@ import { Notice } from '@Components/Notice';
 import { Row } from '@Components/Stack';
 import { Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import type { RecordCounts } from '@UseCases/Data/importData';
 import { sortBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 
 export function CountList({ rows }: { rows: { label: string; count: number }[] }) {
   const { formatInteger } = useFormatter();
@@ -26,7 +25,7 @@ export function CountList({ rows }: { rows: { label: string; count: number }[] }
 }
 
 export function RecordCountList({ counts }: { counts: RecordCounts }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const tableNames = (Object.keys(counts) as (keyof RecordCounts)[]).filter(
     (name) => counts[name] > 0,
   );

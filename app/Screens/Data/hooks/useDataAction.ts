@@ -1,12 +1,12 @@
+import { useTranslate } from '@Contexts/contexts';
 import { useBusyAction } from '@Hooks/useBusyAction';
 import { describeError } from '@Locales/describeError';
 import type { AppContext } from '@UseCases/context';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** Like `useBusyAction`, but keeps a failure for the screen to show instead of a passing toast. */
 export function useDataAction() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isBusy, runBusyAction } = useBusyAction();
   const [failure, setFailure] = useState<string | null>(null);
 

@@ -1,9 +1,8 @@
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import { useAppSelector } from '@Store/store';
-import { useTranslation } from 'react-i18next';
 
 export function useLastExportText(): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateTime } = useFormatter();
   const lastExportMs = useAppSelector(({ flags }) => flags.lastExportMs);
   return lastExportMs === null

@@ -5,7 +5,7 @@ import { Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import type { IconName } from '@Constants/categories';
 import type { ColorName } from '@Constants/theme';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import { classifyEnergy, getEnergyAt } from '@Domain/Energy/energyCurve';
 import { toEnergyLevel } from '@Domain/Energy/energyLevel';
 import { SLOT_MIN } from '@Domain/Plan/Solver/planProblem';
@@ -16,7 +16,6 @@ import { useQuery } from '@Hooks/useQuery';
 import { getNowMin } from '@UseCases/Day/currentDay';
 import { type EnergyForecast, readForecastBasis } from '@UseCases/Energy/readEnergyForecast';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 function LegendItem({ icon, color, label }: { icon: IconName; color: ColorName; label: string }) {
@@ -35,7 +34,7 @@ interface CurveCardProps {
 }
 
 export function CurveCard({ forecast, basis, isToday }: CurveCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatter = useFormatter();
   const nowMin = useQuery(getNowMin);
   const [scrubMin, setScrubMin] = useState<number | null>(null);

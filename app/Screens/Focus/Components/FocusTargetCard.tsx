@@ -2,12 +2,12 @@ import { Card } from '@Components/Card';
 import { calculateProgress, ProgressBar } from '@Components/Charts/ProgressBar';
 import { Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
+import { useTranslate } from '@Contexts/contexts';
 import { useQuery } from '@Hooks/useQuery';
 import { readFocusDay } from '@UseCases/Focus/readFocusDay';
-import { useTranslation } from 'react-i18next';
 
 export function FocusTargetCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { focusMin, targetMin } = useQuery(readFocusDay);
   return (
     <Card gap={8} accessible>

@@ -8,7 +8,7 @@ import { Column, Row } from '@Components/Stack';
 import { Tag } from '@Components/Tag';
 import { Text } from '@Components/Text';
 import { CATEGORIES, getBlockCategory } from '@Constants/categories';
-import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import type { ActiveSession } from '@Domain/Focus/activeSession';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useCountdown } from '@Hooks/useCountdown';
@@ -20,7 +20,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { endFocusSession, setFocusPaused } from '@UseCases/Focus/controlSession';
 import { findBlock } from '@UseCases/Plan/readSchedule';
 import { clamp } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 const MIN_RING_SIZE = 180;
@@ -29,7 +28,7 @@ const MAX_RING_SIZE = 284;
 const LARGE_TIMER_RING_SIZE = 250;
 
 function Countdown({ session }: { session: ActiveSession }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatter();
   const { width, height } = useWindowDimensions();
   const { text, remainingShare } = useCountdown(session);
@@ -53,7 +52,7 @@ function Countdown({ session }: { session: ActiveSession }) {
 }
 
 export function RunningSession({ session }: { session: ActiveSession }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   const openSheet = useOpenSheet();
   const block = useQuery(findBlock, session.date, session.blockId);

@@ -2,6 +2,7 @@ import { BlockFocusButton, BlockRow } from '@Components/BlockRow';
 import { Button, IconButton } from '@Components/Button';
 import { Card, ListCard } from '@Components/Card';
 import { ProgressRing } from '@Components/Charts/ProgressRing';
+import { DeferredMount } from '@Components/DeferredMount';
 import { ChipField } from '@Components/Fields/ChoiceFields';
 import { ListRow } from '@Components/ListRow';
 import { Notice } from '@Components/Notice';
@@ -12,7 +13,7 @@ import { TabHeader } from '@Components/TabHeader';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '@Domain/Focus/focusSession';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useQuery } from '@Hooks/useQuery';
@@ -22,13 +23,12 @@ import { joinDetails } from '@Locales/joinDetails';
 import { startFocusSession } from '@UseCases/Focus/controlSession';
 import { readFocusDay } from '@UseCases/Focus/readFocusDay';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FocusTargetCard } from './FocusTargetCard';
 
 export function SessionSetup() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration, formatTimestamp } = useFormatter();
   const runAction = useRunAction();
   const { blockViews, sessions } = useQuery(readFocusDay);
@@ -79,44 +79,46 @@ export function SessionSetup() {
           onPress={() => runAction((context) => startFocusSession(context, plannedMin))}
         />
       </Card>
-      <FocusTargetCard />
-      {blockViews.length > 0 && (
-        <>
-          <SectionHeader title={t('focus.fromPlan')} />
+      <DeferredMount>
+        <FocusTargetCard />
+        {blockViews.length > 0 && (
+          <>
+            <SectionHeader title={t('focus.fromPlan')} />
+            <ListCard>
+              {blockViews.map((view) => (
+                <BlockRow
+                  key={view.block.id}
+                  view={view}
+                  trailing={<BlockFocusButton block={view.block} />}
+                />
+              ))}
+            </ListCard>
+          </>
+        )}
+        <SectionHeader title={t('focus.sessions')} />
+        {sessions.length === 0 ? (
+          <Notice
+            category={CATEGORIES.focus}
+            title={t('focus.noSessions')}
+            message={t('focus.noSessionsHint')}
+          />
+        ) : (
           <ListCard>
-            {blockViews.map((view) => (
-              <BlockRow
-                key={view.block.id}
-                view={view}
-                trailing={<BlockFocusButton block={view.block} />}
+            {sessions.map(({ session, block }) => (
+              <ListRow
+                key={session.id}
+                category={session.status === 'completed' ? CATEGORIES.success : CATEGORIES.focus}
+                title={block ? getBlockTitle(t, block) : t('focus.freeSession')}
+                subtitle={joinDetails([
+                  formatTimestamp(session.start),
+                  t(`focus.statuses.${session.status}`),
+                ])}
+                value={formatDuration(session.actualMin)}
               />
             ))}
           </ListCard>
-        </>
-      )}
-      <SectionHeader title={t('focus.sessions')} />
-      {sessions.length === 0 ? (
-        <Notice
-          category={CATEGORIES.focus}
-          title={t('focus.noSessions')}
-          message={t('focus.noSessionsHint')}
-        />
-      ) : (
-        <ListCard>
-          {sessions.map(({ session, block }) => (
-            <ListRow
-              key={session.id}
-              category={session.status === 'completed' ? CATEGORIES.success : CATEGORIES.focus}
-              title={block ? getBlockTitle(t, block) : t('focus.freeSession')}
-              subtitle={joinDetails([
-                formatTimestamp(session.start),
-                t(`focus.statuses.${session.status}`),
-              ])}
-              value={formatDuration(session.actualMin)}
-            />
-          ))}
-        </ListCard>
-      )}
+        )}
+      </DeferredMount>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { Column } from '@Components/Stack';
 import { Tag } from '@Components/Tag';
 import { Text } from '@Components/Text';
 import { getBlockCategory } from '@Constants/categories';
-import { useAppContext, useFormatter } from '@Contexts/contexts';
+import { useAppContext, useFormatter, useTranslate } from '@Contexts/contexts';
 import type { FocusSession } from '@Domain/Focus/focusSession';
 import { isOpen } from '@Domain/Plan/block';
 import { useIsNarrow } from '@Hooks/useContentWidth';
@@ -16,12 +16,11 @@ import { useQuery } from '@Hooks/useQuery';
 import { getBlockTitle } from '@Locales/blockText';
 import { focusSlice } from '@Store/focusSlice';
 import { findBlock } from '@UseCases/Plan/readSchedule';
-import { useTranslation } from 'react-i18next';
 
 import { FocusTargetCard } from './FocusTargetCard';
 
 export function SessionSummary({ session }: { session: FocusSession }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatter();
   const { store } = useAppContext();
   const { changeBlockStatus } = usePlanActions();

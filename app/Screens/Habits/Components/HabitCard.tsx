@@ -1,14 +1,13 @@
 import { ListCard } from '@Components/Card';
 import { ListRow } from '@Components/ListRow';
 import { Tag } from '@Components/Tag';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { describeWeekdays } from '@Locales/describeWeekdays';
 import { joinDetails } from '@Locales/joinDetails';
 import { useNavigation } from '@react-navigation/native';
 import type { HabitView } from '@UseCases/Habits/readHabits';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { WINDOW_CATEGORIES } from '../habitDisplay';
 import { HabitWeek } from './HabitWeek';
@@ -18,7 +17,7 @@ export const HabitCard = memo(function HabitCard({
 }: {
   view: HabitView;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useNavigation();
   const showsStreakTag = !useIsNarrow() && isEditable && streak > 0;

@@ -4,10 +4,9 @@ import { Row } from '@Components/Stack';
 import { Caption } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import type { IconName } from '@Constants/categories';
-import { useFormatter, useTheme } from '@Contexts/contexts';
+import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import type { Habit } from '@Domain/Habits/habit';
 import type { HabitDay } from '@Domain/Habits/habitDay';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useChangeHabitStatus } from '../hooks/useChangeHabitStatus';
@@ -23,9 +22,8 @@ interface HabitWeekProps {
   isEditable: boolean;
 }
 
-/** The last days of a habit. A tap ticks or unticks a day, and a long press skips it. */
-export function HabitWeek({ habit, days, isEditable }: HabitWeekProps) {
-  const { t } = useTranslation();
+function DayButton({ habit, date, state, isEditable }: Omit<HabitWeekProps, 'days'> & HabitDay) {
+  const t = useTranslate();
   const { colors, tones } = useTheme();
   const { formatDate } = useFormatter();
   const changeStatus = useChangeHabitStatus(habit);
@@ -36,34 +34,36 @@ export function HabitWeek({ habit, days, isEditable }: HabitWeekProps) {
     due: { borderWidth: 1.5, borderColor: tones.green.text },
     notDue: { backgroundColor: colors.field, transform: [{ scale: 0.25 }] },
   };
+  const icon = STATE_ICONS[state];
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`${habit.name}, ${formatDate(date, 'weekday')}, ${t(`habits.states.${state}`)}`}
+      aria-checked={state === 'done'}
+      accessibilityActions={[{ name: 'longpress', label: t('block.skip') }]}
+      onAccessibilityAction={() => changeStatus(date, 'skipped')}
+      disabled={!isEditable}
+      onPress={() => changeStatus(date, state === 'done' ? 'open' : 'done')}
+      onLongPress={() => changeStatus(date, 'skipped')}
+      style={styles.day}
+    >
+      <View style={[styles.circle, commonStyles.centered, stateStyles[state]]}>
+        {icon && <Icon name={icon} size={15} color={state === 'done' ? 'onTone' : 'secondary'} />}
+      </View>
+      <Caption preset="small" isCompact>
+        {formatDate(date, 'shortWeekday')}
+      </Caption>
+    </Touchable>
+  );
+}
+
+/** The last days of a habit. A tap ticks or unticks a day, and a long press skips it. */
+export function HabitWeek({ habit, days, isEditable }: HabitWeekProps) {
   return (
     <Row gap={0}>
-      {days.map(({ date, state }) => {
-        const icon = STATE_ICONS[state];
-        return (
-          <Touchable
-            key={date}
-            role="checkbox"
-            aria-label={`${habit.name}, ${formatDate(date, 'weekday')}, ${t(`habits.states.${state}`)}`}
-            aria-checked={state === 'done'}
-            accessibilityActions={[{ name: 'longpress', label: t('block.skip') }]}
-            onAccessibilityAction={() => changeStatus(date, 'skipped')}
-            disabled={!isEditable}
-            onPress={() => changeStatus(date, state === 'done' ? 'open' : 'done')}
-            onLongPress={() => changeStatus(date, 'skipped')}
-            style={styles.day}
-          >
-            <View style={[styles.circle, commonStyles.centered, stateStyles[state]]}>
-              {icon && (
-                <Icon name={icon} size={15} color={state === 'done' ? 'onTone' : 'secondary'} />
-              )}
-            </View>
-            <Caption preset="small" isCompact>
-              {formatDate(date, 'shortWeekday')}
-            </Caption>
-          </Touchable>
-        );
-      })}
+      {days.map((day) => (
+        <DayButton key={day.date} habit={habit} isEditable={isEditable} {...day} />
+      ))}
     </Row>
   );
 }

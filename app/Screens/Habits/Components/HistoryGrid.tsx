@@ -1,10 +1,9 @@
 import { ChartFrame } from '@Components/Charts/ChartFrame';
 import { createDotPath } from '@Components/Charts/createDotPath';
-import { useFormatter, useTheme } from '@Contexts/contexts';
+import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import type { HabitDay } from '@Domain/Habits/habitDay';
 import { useCardContentWidth } from '@Hooks/useContentWidth';
 import { HISTORY_WEEK_COUNT } from '@UseCases/Habits/readHabits';
-import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 
 const LABEL_WIDTH = 32;
@@ -12,7 +11,7 @@ const CELL_GAP = 4;
 
 /** One column a week. `days` starts on the first day of a week. */
 export function HistoryGrid({ days }: { days: HabitDay[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, tones } = useTheme();
   const { formatDate } = useFormatter();
   const width = useCardContentWidth();

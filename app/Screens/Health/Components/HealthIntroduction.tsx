@@ -4,7 +4,7 @@ import { Notice } from '@Components/Notice';
 import { Row } from '@Components/Stack';
 import { Tag } from '@Components/Tag';
 import { CATEGORIES } from '@Constants/categories';
-import { useAppContext } from '@Contexts/contexts';
+import { useAppContext, useTranslate } from '@Contexts/contexts';
 import { HEALTH_METRICS } from '@Domain/Health/healthDaily';
 import { useBusyAction } from '@Hooks/useBusyAction';
 import { useDeviceQuery } from '@Hooks/useDeviceQuery';
@@ -13,7 +13,6 @@ import { useQuery } from '@Hooks/useQuery';
 import type { AppContext } from '@UseCases/context';
 import { linkHealth } from '@UseCases/Health/linkHealth';
 import { readSettings } from '@UseCases/Settings/readSettings';
-import { useTranslation } from 'react-i18next';
 
 import { SyncStatus } from './SyncStatus';
 
@@ -22,7 +21,7 @@ function fetchHealthAvailability({ health }: AppContext): Promise<boolean> {
 }
 
 function LinkControl() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { provider } = useAppContext().health;
   const providerName = useHealthProviderName();
   const { isBusy, runBusyAction } = useBusyAction();
@@ -50,7 +49,7 @@ function LinkControl() {
 
 /** Says what is read before the system asks for permission. */
 export function HealthIntroduction() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <Introduction

@@ -1,14 +1,14 @@
 import { ListRow } from '@Components/ListRow';
 import { CATEGORIES } from '@Constants/categories';
+import { useTranslate } from '@Contexts/contexts';
 import { useHealthProviderName } from '@Hooks/useHealthProviderName';
 import { useQuery } from '@Hooks/useQuery';
 import { useAppSelector } from '@Store/store';
 import { readHealthLinkStatus } from '@UseCases/Health/readHealth';
-import { useTranslation } from 'react-i18next';
 
 /** A list row with the state of the Health link. */
 export function HealthRow({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isLinked = useQuery(readHealthLinkStatus) === 'linked';
   const hasFailed = useAppSelector(({ device }) => device.healthSync.status === 'failed');
   const linkedText = t(hasFailed ? 'health.failedTitle' : 'health.linked');

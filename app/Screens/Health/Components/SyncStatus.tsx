@@ -6,17 +6,16 @@ import { Spinner } from '@Components/Spinner';
 import { Row } from '@Components/Stack';
 import { Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
-import { useAppContext, useFormatter } from '@Contexts/contexts';
+import { useAppContext, useFormatter, useTranslate } from '@Contexts/contexts';
 import { useQuery } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
 import { useAppSelector } from '@Store/store';
 import { refreshDay } from '@UseCases/Day/refreshDay';
 import { reviewHealthAccess } from '@UseCases/Health/linkHealth';
 import { readHealthLinkStatus } from '@UseCases/Health/readHealth';
-import { useTranslation } from 'react-i18next';
 
 export function SyncStatus() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateTime } = useFormatter();
   const { health } = useAppContext();
   const runAction = useRunAction();

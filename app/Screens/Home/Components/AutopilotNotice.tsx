@@ -1,5 +1,6 @@
 import { Notice } from '@Components/Notice';
 import { CATEGORIES } from '@Constants/categories';
+import { useTranslate } from '@Contexts/contexts';
 import { useQuery } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
 import { describeRunChanges } from '@Screens/Autopilot/describeRunChanges';
@@ -8,10 +9,9 @@ import {
   findAnnouncedRun,
   undoAutopilotRun,
 } from '@UseCases/Autopilot/autopilotRuns';
-import { useTranslation } from 'react-i18next';
 
 export function AutopilotNotice() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   const run = useQuery(findAnnouncedRun);
   if (run === null) return null;

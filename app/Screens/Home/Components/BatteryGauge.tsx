@@ -3,8 +3,7 @@ import { Caption } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { MOTION_MS } from '@Constants/layout';
 import { TEXT_PRESETS } from '@Constants/typography';
-import { useOpenSheet, useTheme } from '@Contexts/contexts';
-import { useTranslation } from 'react-i18next';
+import { useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import { StyleSheet, View } from 'react-native';
 import { AnimatedRollingNumber } from 'react-native-animated-rolling-numbers';
 
@@ -14,7 +13,7 @@ const ROLL_ANIMATION = { duration: MOTION_MS };
 const DIGIT_PROPS = { allowFontScaling: false };
 
 export function BatteryGauge({ value }: { value: number }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const openSheet = useOpenSheet();
   return (

@@ -2,7 +2,7 @@ import { Button } from '@Components/Button';
 import { ListCard } from '@Components/Card';
 import { ListRow } from '@Components/ListRow';
 import { CATEGORIES } from '@Constants/categories';
-import { useCurrentSheet, useFormatter } from '@Contexts/contexts';
+import { useCurrentSheet, useFormatter, useTranslate } from '@Contexts/contexts';
 import { FULL_SLEEP_MIN } from '@Domain/Scores/bodyBattery';
 import type { Recovery } from '@Domain/Scores/recovery';
 import { HOUR_MIN } from '@Domain/Time/units';
@@ -12,7 +12,6 @@ import { useNavigation } from '@react-navigation/native';
 import { HealthRow } from '@Screens/Health/Components/HealthRow';
 import { describeHrv, describeSleep } from '@Screens/Health/healthText';
 import { readTodayOverview } from '@UseCases/Scores/readTodayOverview';
-import { useTranslation } from 'react-i18next';
 
 import { ScoreSheet } from './ScoreSheet';
 
@@ -22,7 +21,7 @@ function selectAdvice({ checkIn, health }: Recovery) {
 }
 
 export function BatterySheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useNavigation();
   const { closeSheet } = useCurrentSheet();

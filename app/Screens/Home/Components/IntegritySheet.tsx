@@ -2,17 +2,16 @@ import { ListCard } from '@Components/Card';
 import { ListRow } from '@Components/ListRow';
 import { Caption } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import type { IntegrityPart } from '@Domain/Scores/integrity';
 import { useQuery } from '@Hooks/useQuery';
 import { readTodayOverview } from '@UseCases/Scores/readTodayOverview';
 import { maxBy } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 
 import { ScoreSheet } from './ScoreSheet';
 
 export function IntegritySheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatInteger, formatMetric } = useFormatter();
   const { integrity, intake } = useQuery(readTodayOverview);
   const getOpenPoints = ({ points, maxPoints }: IntegrityPart) =>

@@ -8,7 +8,7 @@ import { Caption, Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { CATEGORIES, type Category } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
-import { useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import { QUICK_LOGS } from '@Domain/Intake/intakeLog';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useNavigation } from '@react-navigation/native';
@@ -16,7 +16,6 @@ import { MoodSheet } from '@Screens/CheckIn/MoodSheet';
 import { useLogDrink } from '@Screens/Intake/hooks/useLogDrink';
 import { IntakeSheet } from '@Screens/Intake/IntakeSheet';
 import type { TodayOverview } from '@UseCases/Scores/readTodayOverview';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 interface TileProps {
@@ -29,7 +28,7 @@ interface TileProps {
 }
 
 function Tile({ category, title, subtitle, progress = 0, onPress, onLongPress }: TileProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const isNarrow = useIsNarrow();
   return (
@@ -57,7 +56,7 @@ function Tile({ category, title, subtitle, progress = 0, onPress, onLongPress }:
 }
 
 export function QuickLog({ overview }: { overview: TodayOverview }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatInteger, formatMetric } = useFormatter();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();

@@ -6,12 +6,11 @@ import { Caption, Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
 import type { ToneName } from '@Constants/theme';
-import { useOpenSheet } from '@Contexts/contexts';
+import { useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useNavigation } from '@react-navigation/native';
 import type { TodayOverview } from '@UseCases/Scores/readTodayOverview';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BatteryGauge } from './BatteryGauge';
@@ -49,7 +48,7 @@ export function ScoreCard({
   overview: TodayOverview;
   showsCurve: boolean;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const { openTab } = usePlanActions();

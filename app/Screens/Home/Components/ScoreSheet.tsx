@@ -4,8 +4,8 @@ import { Disclaimer } from '@Components/Disclaimer';
 import { Sheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
 import { Text } from '@Components/Text';
+import { useTranslate } from '@Contexts/contexts';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface ScoreSheetProps extends PropsWithChildren {
   metric: 'bodyBattery' | 'integrity';
@@ -16,7 +16,7 @@ interface ScoreSheetProps extends PropsWithChildren {
 
 /** A score with its parts as `children`. */
 export function ScoreSheet({ metric, value, advice, children }: ScoreSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Sheet title={t(`metrics.${metric}`)} footer={<Disclaimer />}>
       <Row gap={16}>

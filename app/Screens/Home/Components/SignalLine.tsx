@@ -5,7 +5,7 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { CATEGORIES, type Category } from '@Constants/categories';
 import { MIN_TOUCH_SIZE } from '@Constants/layout';
-import { useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import type { SignalName } from '@Domain/Scores/signal';
 import { shiftDate } from '@Domain/Time/localDate';
 import { useIsNarrow } from '@Hooks/useContentWidth';
@@ -17,7 +17,6 @@ import { useNavigation } from '@react-navigation/native';
 import { IntakeSheet } from '@Screens/Intake/IntakeSheet';
 import { readHealthLinkStatus } from '@UseCases/Health/readHealth';
 import type { TodayOverview } from '@UseCases/Scores/readTodayOverview';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BatterySheet } from './BatterySheet';
@@ -61,7 +60,7 @@ function CardLine({ category, label, onPress }: Action & { category: Category })
 }
 
 export function SignalLine({ overview }: { overview: TodayOverview }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration, formatClockTime } = useFormatter();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
@@ -106,7 +105,7 @@ export function SignalLine({ overview }: { overview: TodayOverview }) {
 
 /** Offers to link Health until a value has arrived. */
 export function HealthLine() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const providerName = useHealthProviderName();
   if (useQuery(readHealthLinkStatus) === 'linked') return null;

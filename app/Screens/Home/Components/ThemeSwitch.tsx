@@ -3,14 +3,13 @@ import { Icon } from '@Components/Icon';
 import { Row } from '@Components/Stack';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS } from '@Constants/layout';
-import { useTheme } from '@Contexts/contexts';
+import { useTheme, useTranslate } from '@Contexts/contexts';
 import { useRunAction } from '@Hooks/useRunAction';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 export function ThemeSwitch() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, isDark } = useTheme();
   const runAction = useRunAction();
   const selectedStyle = { backgroundColor: colors.background };

@@ -10,7 +10,7 @@ import { Column, Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES, getBlockCategory } from '@Constants/categories';
 import { GAP } from '@Constants/layout';
-import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { isWorkType } from '@Domain/Plan/block';
 import { containsPoint, getLength } from '@Domain/Time/interval';
 import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
@@ -22,7 +22,6 @@ import { useAppSelector } from '@Store/store';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
 import type { EventView, NextItem } from '@UseCases/Plan/listNextItems';
 import type { TodayOverview } from '@UseCases/Scores/readTodayOverview';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 interface UpNextProps {
@@ -41,7 +40,7 @@ function NextBlockRow({
   nowMin: number;
   offersFocus: boolean;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatter();
   const openSheet = useOpenSheet();
   const { changeBlockStatus } = usePlanActions();
@@ -76,7 +75,7 @@ function NextBlockRow({
 }
 
 function NextEventRow({ view: { event, interval } }: { view: EventView }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatInterval } = useFormatter();
   return (
     <ListRow
@@ -89,7 +88,7 @@ function NextEventRow({ view: { event, interval } }: { view: EventView }) {
 }
 
 function PhaseCard({ date, phase }: Pick<UpNextProps, 'date' | 'phase'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const { openTab, rebuildPlan } = usePlanActions();
   const closeDay = { label: t('shutdown.open'), onPress: () => navigation.navigate('Shutdown') };
@@ -128,7 +127,7 @@ function PhaseCard({ date, phase }: Pick<UpNextProps, 'date' | 'phase'>) {
 }
 
 export function UpNext({ date, nowMin, phase, items }: UpNextProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { openTab } = usePlanActions();
   const isFocusing = useAppSelector(({ focus }) => focus.activeSession !== null);
   const phaseCard = <PhaseCard date={date} phase={phase} />;

@@ -3,16 +3,15 @@ import { DayChart } from '@Components/Charts/DayChart';
 import { Row } from '@Components/Stack';
 import { Tag } from '@Components/Tag';
 import { Caption, Text } from '@Components/Text';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import { useQuery } from '@Hooks/useQuery';
 import { readCaffeineForecast } from '@UseCases/Intake/readTodayIntake';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 const MIN_CHART_MG = 100;
 
 export function CaffeineCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMetric, formatMinute } = useFormatter();
   const { waking, points, cutoffMin, nowMin, nowMg, bedtimeMg } = useQuery(readCaffeineForecast);
   const summary = t('intake.atBedtime', { amount: formatMetric('caffeine', bedtimeMg) });

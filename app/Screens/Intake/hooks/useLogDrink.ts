@@ -1,6 +1,6 @@
 import type { Toast } from '@Components/Toast';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import type { IntakeInput } from '@Domain/Intake/intakeLog';
 import { useRunAction } from '@Hooks/useRunAction';
 import { useShowUndoToast } from '@Hooks/useShowUndoToast';
@@ -8,7 +8,6 @@ import type { Formatter } from '@Locales/createFormatter';
 import { joinDetails } from '@Locales/joinDetails';
 import { deleteIntakeLog, type IntakeResult, logIntake } from '@UseCases/Intake/logIntake';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
 function describeResult(
   t: TFunction,
@@ -33,7 +32,7 @@ function describeResult(
 
 /** Returns a function that confirms a logged drink, with any budget warning and Undo. */
 export function useAnnounceDrink() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatter = useFormatter();
   const showUndoToast = useShowUndoToast();
   return (result: IntakeResult) =>

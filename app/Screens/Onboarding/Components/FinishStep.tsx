@@ -1,16 +1,16 @@
 import { Introduction } from '@Components/EmptyState';
 import { Notice } from '@Components/Notice';
 import { CATEGORIES } from '@Constants/categories';
+import { useTranslate } from '@Contexts/contexts';
 import { useDeviceQuery } from '@Hooks/useDeviceQuery';
 import { useRunAction } from '@Hooks/useRunAction';
 import {
   fetchReminderProblem,
   requestReminderPermission,
 } from '@UseCases/Reminders/reminderPermission';
-import { useTranslation } from 'react-i18next';
 
 export function FinishStep() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   const { data: problem, reloadQuery } = useDeviceQuery(fetchReminderProblem);
   const isAllowed = problem === null || problem === 'inexact';

@@ -4,12 +4,12 @@ import { Notice } from '@Components/Notice';
 import { Column } from '@Components/Stack';
 import { Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
+import { useTranslate } from '@Contexts/contexts';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { LanguageField } from '@Screens/Settings/Components/LanguageField';
-import { useTranslation } from 'react-i18next';
 
 export function WelcomeStep() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <Column align="center" justify="center" gap={8} style={commonStyles.grow}>

@@ -1,11 +1,11 @@
 import { Notice } from '@Components/Notice';
 import { CATEGORIES } from '@Constants/categories';
+import { useTranslate } from '@Contexts/contexts';
 import type { StoreOutcome } from '@UseCases/Premium/purchasePremium';
-import { useTranslation } from 'react-i18next';
 
 /** A success needs no notice, because the screen changes, and neither does the user's own cancel. */
 export function OutcomeNotice({ outcome }: { outcome: StoreOutcome | null }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (
     outcome === null ||
     outcome === 'purchased' ||

@@ -4,11 +4,10 @@ import { Column } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { GAP, RADIUS } from '@Constants/layout';
-import { useTheme } from '@Contexts/contexts';
+import { useTheme, useTranslate } from '@Contexts/contexts';
 import type { Product, ProductId } from '@Domain/Premium/product';
 import { joinDetails } from '@Locales/joinDetails';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 export function describePrice(t: TFunction, { id, displayPrice, trialDayCount }: Product): string {
@@ -32,7 +31,7 @@ interface ProductListProps {
 }
 
 export function ProductList({ products, selectedId, disabled, onSelect }: ProductListProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, tones } = useTheme();
   const savingPercent = calculateYearlySavingPercent(products);
   return (

@@ -6,19 +6,18 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import type { IconName } from '@Constants/categories';
 import { CONTROL_HEIGHT, RADIUS } from '@Constants/layout';
-import { useCurrentSheet, useTheme } from '@Contexts/contexts';
+import { useCurrentSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import { type Block, isOpen } from '@Domain/Plan/block';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useToday } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
 import { canFocusOn } from '@UseCases/Focus/readFocusDay';
 import { duplicateBlock } from '@UseCases/Plan/copyBlock';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 /** The actions that apply to the block as it is stored. Each closes the sheet. */
 export function BlockActions({ block, disabled }: { block: Block; disabled: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const runAction = useRunAction();
   const { closeSheet } = useCurrentSheet();

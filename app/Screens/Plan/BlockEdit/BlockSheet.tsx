@@ -9,7 +9,7 @@ import { WeekdayField } from '@Components/Fields/WeekdayField';
 import { Sheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
 import { CATEGORIES } from '@Constants/categories';
-import { useAppContext } from '@Contexts/contexts';
+import { useAppContext, useTranslate } from '@Contexts/contexts';
 import { type Block, BLOCK_TYPE_DEFAULTS, PLAN_DAY_RADIUS } from '@Domain/Plan/block';
 import { blockInputSchema } from '@Domain/Plan/blockInput';
 import { type ClockTime, countMinutesBetween, shiftClockTime } from '@Domain/Time/clockTime';
@@ -19,7 +19,6 @@ import { useValidatedForm } from '@Hooks/useValidatedForm';
 import { suggestBlockInput, toBlockInput } from '@UseCases/Plan/blockDefaults';
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BlockActions } from './BlockActions';
 import { BlockTypeField } from './BlockTypeField';
@@ -35,7 +34,7 @@ interface BlockSheetProps {
 }
 
 export function BlockSheet({ date, block, tappedMin }: BlockSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const context = useAppContext();
   const today = useToday();
   const [defaultValues] = useState(() =>

@@ -4,14 +4,14 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { CATEGORIES } from '@Constants/categories';
 import { MIN_TOUCH_SIZE } from '@Constants/layout';
+import { useTranslate } from '@Contexts/contexts';
 import { BLOCK_TYPES, type BlockType } from '@Domain/Plan/block';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import type { FieldProps } from '@Hooks/useValidatedForm';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 export function BlockTypeField({ value, onChange }: FieldProps<BlockType>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const badgeSize = useIsNarrow() ? 42 : 48;
   return (
     <Row role="radiogroup" aria-label={t('block.type')} gap={0} justify="space-between">

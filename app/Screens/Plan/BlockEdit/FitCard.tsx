@@ -6,7 +6,7 @@ import { Column, Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES, type Category } from '@Constants/categories';
 import { GAP } from '@Constants/layout';
-import { useFormatter, useTheme } from '@Contexts/contexts';
+import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import { assessFit, type EnergyFit } from '@Domain/Energy/assessFit';
 import { getBandDuring, listEnergyBands } from '@Domain/Energy/energyCurve';
 import type { PlacementReason } from '@Domain/Plan/block';
@@ -15,7 +15,6 @@ import { getLength, intersectIntervals, type Interval } from '@Domain/Time/inter
 import { useQuery } from '@Hooks/useQuery';
 import { getDayFrame } from '@UseCases/Day/currentDay';
 import { type EnergyForecast, readEnergyForecast } from '@UseCases/Energy/readEnergyForecast';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 const FIT_CATEGORIES: Record<EnergyFit, Category> = {
@@ -29,7 +28,7 @@ const FIT_CATEGORIES: Record<EnergyFit, Category> = {
 
 /** The free tier's stand-in for the curve: high, medium and low bands above the block's time. */
 function BandStrip({ forecast, interval }: { forecast: EnergyForecast; interval: Interval }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, tones } = useTheme();
   const { formatMinute } = useFormatter();
   const { waking, curve } = forecast;
@@ -78,7 +77,7 @@ type FitCardProps = Pick<BlockInput, 'date' | 'startTime' | 'endTime' | 'demand'
 
 /** Shows how well the chosen time suits the block's demand. */
 export function FitCard({ date, demand, type, reason, startTime, endTime }: FitCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatter();
   const forecast = useQuery(readEnergyForecast, date);
   const interval = resolveInputInterval(useQuery(getDayFrame, date), { startTime, endTime });

@@ -1,5 +1,5 @@
 import { ChoiceSheet } from '@Components/Sheet';
-import { useAppContext, useCurrentSheet, useOpenSheet } from '@Contexts/contexts';
+import { useAppContext, useCurrentSheet, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import type { Block } from '@Domain/Plan/block';
 import type { BlockInput } from '@Domain/Plan/blockInput';
 import { usePlanActions } from '@Hooks/usePlanActions';
@@ -13,11 +13,10 @@ import { PlacementError } from '@UseCases/Plan/writeBlocks';
 import type { RoutineScope } from '@UseCases/Plan/writeRoutines';
 import { attempt, isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** Saves or deletes from Block Edit, asking first how far a change to a routine reaches. */
 export function useBlockSubmit(form: ValidatedForm<BlockInput>, block: Block | undefined) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const context = useAppContext();
   const runAction = useRunAction();
   const openSheet = useOpenSheet();

@@ -15,6 +15,8 @@ import { clamp } from 'es-toolkit';
 import { memo, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useWasShown } from '../hooks/useWasShown';
+
 const VISIBLE_DAY_COUNT = 7;
 
 interface DayButtonProps {
@@ -70,6 +72,7 @@ interface DateStripProps {
 export function DateStrip({ today, selectedDate, onSelect }: DateStripProps) {
   const dayWidth = useWindowDimensions().width / VISIBLE_DAY_COUNT;
   const scrollRef = useRef<ScrollView>(null);
+  const wasShown = useWasShown();
   const dates = listDates(padRange(getSingleDateRange(today), PLAN_DAY_RADIUS));
   const firstVisibleIndex = clamp(
     dates.indexOf(selectedDate) - 3,
@@ -79,7 +82,7 @@ export function DateStrip({ today, selectedDate, onSelect }: DateStripProps) {
   const x = firstVisibleIndex * dayWidth;
   useEffect(() => {
     scrollRef.current?.scrollTo({ x });
-  }, [x]);
+  }, [x, wasShown]);
   return (
     <ScrollView
       ref={scrollRef}

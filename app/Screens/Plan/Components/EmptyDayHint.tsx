@@ -5,14 +5,14 @@ import { useBottomClearance } from '@Components/Screen';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
 import { SCREEN_PADDING } from '@Constants/layout';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@Contexts/contexts';
 import { StyleSheet, View } from 'react-native';
 
 import { BLOCKS_LEFT } from '../Timeline/timelineScale';
 
 /** Lies over an empty timeline and lets touches through to it. */
 export function EmptyDayHint({ isPast }: { isPast: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View style={[styles.overlay, commonStyles.inert, { bottom: useBottomClearance() }]}>
       <Card gap={4}>

@@ -5,7 +5,7 @@ import { Column, Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { COMPACT_FONT_SCALE, GAP, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
-import { useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import { isOutsideWorkHours } from '@Domain/Plan/dayPlan';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { usePlanActions } from '@Hooks/usePlanActions';
@@ -18,7 +18,6 @@ import {
   type UnplacedTaskView,
 } from '@UseCases/Plan/readTimeline';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { UnplacedSheet } from './UnplacedSheet';
@@ -68,7 +67,7 @@ function AlertButton({ label, actionLabel, onPress }: Action & { actionLabel?: s
 
 /** Explains the plan, offers to rebuild it, and points out what needs attention. */
 export function RebuildBar({ timeline }: { timeline: Timeline }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatter = useFormatter();
   const openSheet = useOpenSheet();
   const isNarrow = useIsNarrow();

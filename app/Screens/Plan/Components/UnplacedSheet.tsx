@@ -7,7 +7,7 @@ import { Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
 import { GAP } from '@Constants/layout';
-import { useCurrentSheet, useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { useCurrentSheet, useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { isOutsideWorkHours } from '@Domain/Plan/dayPlan';
 import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import { usePlanActions } from '@Hooks/usePlanActions';
@@ -20,7 +20,6 @@ import type { AppContext } from '@UseCases/context';
 import { listUnplacedTasks, type UnplacedTaskView } from '@UseCases/Plan/readTimeline';
 import { postponeTask } from '@UseCases/Tasks/editTasks';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 const PAGE_SIZE = 12;
@@ -31,7 +30,7 @@ function UnplacedCard({
   reason,
   isPartlyPlaced,
 }: UnplacedTaskView & { date: LocalDate }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatter();
   const runAction = useRunAction();
   const showUndoToast = useShowUndoToast();
@@ -79,7 +78,7 @@ function UnplacedCard({
 
 /** Lists the tasks that the last rebuild left out, each with the reason and a next step. */
 export function UnplacedSheet({ date }: { date: LocalDate }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const unplacedTasks = useQuery(listUnplacedTasks, date);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { closeSheet } = useCurrentSheet();

@@ -4,7 +4,7 @@ import { commonStyles } from '@Components/commonStyles';
 import { Touchable } from '@Components/Touchable';
 import { getBlockCategory } from '@Constants/categories';
 import { LONG_PRESS_MS, MOTION_MS, RADIUS } from '@Constants/layout';
-import { useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import type { Block, BlockStatus } from '@Domain/Plan/block';
 import { SNAP_MIN } from '@Domain/Plan/findFreeInterval';
 import type { Interval } from '@Domain/Time/interval';
@@ -12,7 +12,6 @@ import { describeBlockState, getBlockViewTitle } from '@Locales/blockText';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
 import { noop } from 'es-toolkit';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -63,7 +62,7 @@ export const BlockTile = memo(function BlockTile({
   onMove,
   onChangeStatus,
 }: BlockTileProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, tones } = useTheme();
   const { formatInterval } = useFormatter();
   const openSheet = useOpenSheet();

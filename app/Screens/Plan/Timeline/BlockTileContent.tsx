@@ -5,14 +5,13 @@ import { Tag } from '@Components/Tag';
 import { Caption, Text } from '@Components/Text';
 import { getBlockCategory } from '@Constants/categories';
 import { MIN_TOUCH_SIZE } from '@Constants/layout';
-import { useFormatter, useTheme } from '@Contexts/contexts';
+import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import { isOpen } from '@Domain/Plan/block';
 import { type Demand, DEMANDS } from '@Domain/Plan/demand';
 import type { Interval } from '@Domain/Time/interval';
 import { describeBlockState, getBlockViewTitle } from '@Locales/blockText';
 import { joinDetails } from '@Locales/joinDetails';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 // The tile heights from which there is room for more than the title and the time.
@@ -60,7 +59,7 @@ export function BlockTileContent({
   isNarrow,
   buttonCount,
 }: BlockTileContentProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { tones } = useTheme();
   const { formatInterval, formatMinute } = useFormatter();
   const { block, dueDate } = view;

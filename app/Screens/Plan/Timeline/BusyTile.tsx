@@ -2,9 +2,8 @@ import { commonStyles } from '@Components/commonStyles';
 import { Icon } from '@Components/Icon';
 import { Caption } from '@Components/Text';
 import { RADIUS } from '@Constants/layout';
-import { useFormatter, useTheme } from '@Contexts/contexts';
+import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import type { BusyTime } from '@UseCases/Plan/readTimeline';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getLaneStyle, type Lane } from './assignLanes';
@@ -21,7 +20,7 @@ interface BusyTileProps {
 
 /** Time that the plan cannot use, such as a calendar event. */
 export function BusyTile({ busy, lane, top, height }: BusyTileProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const { formatInterval, formatMinute } = useFormatter();
   return (

@@ -2,7 +2,7 @@ import { BAND_STRENGTHS, describePeak } from '@Components/Charts/EnergyChart';
 import { commonStyles } from '@Components/commonStyles';
 import { Caption, Text } from '@Components/Text';
 import { RADIUS, SCREEN_PADDING } from '@Constants/layout';
-import { useFormatter, useTheme } from '@Contexts/contexts';
+import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import { listEnergyBands } from '@Domain/Energy/energyCurve';
 import type { LevelPoint } from '@Domain/Energy/energyLevel';
 import { containsPoint } from '@Domain/Time/interval';
@@ -13,7 +13,6 @@ import { type EnergyForecast, readEnergyForecast } from '@UseCases/Energy/readEn
 import { area, curveMonotoneY } from 'd3-shape';
 import { range } from 'es-toolkit';
 import { useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
 
@@ -72,6 +71,20 @@ function EnergyRibbon({ forecast, scale }: { forecast: EnergyForecast; scale: Ti
   );
 }
 
+function HourLine({ minute, top, hasLabel }: { minute: number; top: number; hasLabel: boolean }) {
+  const { colors } = useTheme();
+  const { formatHour } = useFormatter();
+  return (
+    <View aria-hidden style={[styles.line, { top, backgroundColor: colors.border }]}>
+      {hasLabel && (
+        <Caption preset="small" isCompact style={styles.hour}>
+          {formatHour(minute)}
+        </Caption>
+      )}
+    </View>
+  );
+}
+
 interface TimelineGridProps {
   date: LocalDate;
   scale: TimelineScale;
@@ -81,8 +94,8 @@ interface TimelineGridProps {
 
 /** The hours, the energy and the now line behind the blocks. */
 export function TimelineGrid({ date, scale, nowMin }: TimelineGridProps) {
-  const { t } = useTranslation();
-  const { colors, tones } = useTheme();
+  const t = useTranslate();
+  const { tones } = useTheme();
   const formatter = useFormatter();
   const forecast = useQuery(readEnergyForecast, date);
   const bounds = getScaleBounds(scale);
@@ -93,17 +106,12 @@ export function TimelineGrid({ date, scale, nowMin }: TimelineGridProps) {
       {range(bounds.start, bounds.end + 1, HOUR_MIN).map((minute) => {
         const top = toOffset(scale, minute);
         return (
-          <View
+          <HourLine
             key={minute}
-            aria-hidden
-            style={[styles.line, { top, backgroundColor: colors.border }]}
-          >
-            {Math.abs(top - nowOffset) > LABEL_CLEARANCE && (
-              <Caption preset="small" isCompact style={styles.hour}>
-                {formatter.formatHour(minute)}
-              </Caption>
-            )}
-          </View>
+            minute={minute}
+            top={top}
+            hasLabel={Math.abs(top - nowOffset) > LABEL_CLEARANCE}
+          />
         );
       })}
       <View

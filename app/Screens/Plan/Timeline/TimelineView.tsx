@@ -1,10 +1,12 @@
+import { DeferredMount } from '@Components/DeferredMount';
 import { useBottomClearance } from '@Components/Screen';
-import { SCREEN_PADDING } from '@Constants/layout';
-import { useFormatter, useOpenSheet } from '@Contexts/contexts';
+import { SCREEN_PADDING, TAB_BAR_HEIGHT } from '@Constants/layout';
+import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { toBlockTimes } from '@Domain/Plan/blockInput';
 import { SLOT_MIN } from '@Domain/Plan/Solver/planProblem';
 import { type DayFrame, getWakingInterval } from '@Domain/Time/dayFrame';
-import { intersectIntervals, type Interval } from '@Domain/Time/interval';
+import { hasOverlap, intersectIntervals, type Interval } from '@Domain/Time/interval';
+import type { LocalDate } from '@Domain/Time/localDate';
 import { floorToStep } from '@Domain/Time/rounding';
 import { HOUR_MIN } from '@Domain/Time/units';
 import { useIsNarrow } from '@Hooks/useContentWidth';
@@ -15,9 +17,8 @@ import { getNowMin } from '@UseCases/Day/currentDay';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
 import type { BusyTime, Timeline } from '@UseCases/Plan/readTimeline';
 import { moveBlock } from '@UseCases/Plan/saveBlock';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useMemo, useRef, useState } from 'react';
+import { type LayoutChangeEvent, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
@@ -35,12 +36,13 @@ import {
   toOffset,
 } from './timelineScale';
 import { useBlockDrag } from './useBlockDrag';
+import { useOpeningScroll } from './useOpeningScroll';
 
 /** The time that stays visible above the now line when the timeline opens. */
 const LEAD_MIN = 40;
 
-export function TimelineView({ timeline, isToday }: { timeline: Timeline; isToday: boolean }) {
-  const { t } = useTranslation();
+export function TimelineView({ timeline, today }: { timeline: Timeline; today: LocalDate }) {
+  const t = useTranslate();
   const { formatInterval } = useFormatter();
   const runAction = useRunAction();
   const openSheet = useOpenSheet();
@@ -50,11 +52,12 @@ export function TimelineView({ timeline, isToday }: { timeline: Timeline; isToda
   const coveredHeight = useBottomClearance();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const touchY = useRef(0);
-  const [isLaidOut, setIsLaidOut] = useState(false);
+  const [viewportHeight, setViewportHeight] = useState(0);
 
   const { views, busyTimes } = timeline;
   const { frame } = timeline.schedule;
   const { date } = frame;
+  const isToday = date === today;
   const { scale, lanes, busyIntervals } = useMemo(
     () => layOutTimeline(frame, views, busyTimes),
     [frame, views, busyTimes],
@@ -76,19 +79,25 @@ export function TimelineView({ timeline, isToday }: { timeline: Timeline; isToda
     onDrop: dropBlock,
   });
 
-  const scrollToOpening = useEffectEvent(() => {
-    const firstItemMin = Math.min(
-      frame.wakeMin + 2 * HOUR_MIN,
-      ...views.map(({ interval }) => interval.start),
-    );
-    scrollRef.current?.scrollTo({
-      y: toOffset(scale, (isToday ? nowMin : firstItemMin) - LEAD_MIN) - scale.offsets[0],
-      animated: false,
-    });
-  });
-  useEffect(() => {
-    if (isLaidOut) scrollToOpening();
-  }, [date, isLaidOut]);
+  const firstItemMin = Math.min(
+    frame.wakeMin + 2 * HOUR_MIN,
+    ...views.map(({ interval }) => interval.start),
+  );
+  const getScrollY = (minute: number) => toOffset(scale, minute) - scale.offsets[0];
+  const { scrolledMin, handleContentLayout } = useOpeningScroll(
+    date,
+    (isToday ? nowMin : firstItemMin) - LEAD_MIN,
+    (minute) => scrollRef.current?.scrollTo({ y: getScrollY(minute), animated: false }),
+  );
+  const openingViewport = {
+    start: getScrollY(scrolledMin),
+    end: getScrollY(scrolledMin) + viewportHeight - TAB_BAR_HEIGHT,
+  };
+
+  function handleLayout(event: LayoutChangeEvent) {
+    measureViewport(event);
+    setViewportHeight(event.nativeEvent.layout.height);
+  }
 
   function addBlockAtTouch() {
     openSheet(
@@ -101,8 +110,8 @@ export function TimelineView({ timeline, isToday }: { timeline: Timeline; isToda
       ref={scrollRef}
       testID="timeline"
       showsVerticalScrollIndicator={false}
-      onLayout={measureViewport}
-      onContentSizeChange={() => setIsLaidOut(true)}
+      onLayout={handleLayout}
+      onContentSizeChange={handleContentLayout}
     >
       <View style={{ height: contentHeight }}>
         <TimelineGrid date={date} scale={scale} nowMin={isToday ? nowMin : null} />
@@ -129,22 +138,26 @@ export function TimelineView({ timeline, isToday }: { timeline: Timeline; isToda
             {views.map((view, index) => {
               const { id } = view.block;
               const interval = intervalsById.get(id) ?? view.interval;
+              const { top } = getTileBox(scale, interval);
+              const { height } = getTileBox(scale, view.interval);
+              const isInViewport = hasOverlap({ start: top, end: top + height }, openingViewport);
               return (
-                <BlockTile
-                  key={id}
-                  view={view}
-                  interval={interval}
-                  top={getTileBox(scale, interval).top}
-                  height={getTileBox(scale, view.interval).height}
-                  laneIndex={lanes[index].index}
-                  laneCount={lanes[index].count}
-                  isNarrow={isNarrow}
-                  drag={drag}
-                  isLifted={id === draggedId}
-                  isRefused={id === draggedId && isRefused}
-                  onMove={dropBlock}
-                  onChangeStatus={changeBlockStatus}
-                />
+                <DeferredMount key={id} isDeferred={!isInViewport}>
+                  <BlockTile
+                    view={view}
+                    interval={interval}
+                    top={top}
+                    height={height}
+                    laneIndex={lanes[index].index}
+                    laneCount={lanes[index].count}
+                    isNarrow={isNarrow}
+                    drag={drag}
+                    isLifted={id === draggedId}
+                    isRefused={id === draggedId && isRefused}
+                    onMove={dropBlock}
+                    onChangeStatus={changeBlockStatus}
+                  />
+                </DeferredMount>
               );
             })}
           </View>

@@ -1,11 +1,10 @@
-import { useTheme } from '@Contexts/contexts';
-import { useTranslation } from 'react-i18next';
+import { useTheme, useTranslate } from '@Contexts/contexts';
 import { View } from 'react-native';
 import { Circle, G, Path, Rect, Svg } from 'react-native-svg';
 
 /** The back of a phone with a fingertip over the lens and the flash. */
 export function FingerIllustration() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, tones } = useTheme();
   return (
     <View accessible role="img" aria-label={t('pulse.illustration')}>

@@ -4,7 +4,7 @@ import { DeleteEntryButton } from '@Components/DeleteEntryButton';
 import { ListRow } from '@Components/ListRow';
 import { SectionHeader } from '@Components/SectionHeader';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import { useQuery } from '@Hooks/useQuery';
 import { joinDetails } from '@Locales/joinDetails';
 import {
@@ -13,12 +13,11 @@ import {
   savePulseReading,
 } from '@UseCases/Pulse/pulseReadings';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const PAGE_SIZE = 5;
 
 export function PulseHistory() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateTime } = useFormatter();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const readings = useQuery(listPulseReadings, visibleCount + 1);

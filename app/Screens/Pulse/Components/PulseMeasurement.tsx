@@ -8,7 +8,7 @@ import { Notice } from '@Components/Notice';
 import { Screen } from '@Components/Screen';
 import { Column } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
-import { useAppContext, useTheme } from '@Contexts/contexts';
+import { useAppContext, useTheme, useTranslate } from '@Contexts/contexts';
 import { MEASUREMENT_DURATION_MS } from '@Domain/Pulse/measurement';
 import type { PulseFrame } from '@Domain/Pulse/pulseFrame';
 import { SECOND_MS } from '@Domain/Time/units';
@@ -18,7 +18,6 @@ import { useKeepAwake } from '@Hooks/useKeepAwake';
 import type { FrameSourceProps } from '@Services/PulseCamera';
 import { line } from 'd3-shape';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Path, Svg } from 'react-native-svg';
 
 import { useMeasurement } from '../hooks/useMeasurement';
@@ -27,7 +26,7 @@ const WAVEFORM_HEIGHT = 80;
 const WAVEFORM_SAMPLE_COUNT = 250;
 
 function Waveform({ samples }: { samples: number[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors, tones } = useTheme();
   const width = useCardContentWidth();
   const createLine = line<number>(
@@ -57,7 +56,7 @@ interface PulseMeasurementProps extends Pick<FrameSourceProps, 'onFailure'> {
 
 /** The camera and the torch run only while this is mounted. */
 export function PulseMeasurement({ onComplete, onFailure, onCancel }: PulseMeasurementProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { FrameSource } = useAppContext().pulseCamera;
   const [hasTorch, setHasTorch] = useState(true);
   const { phase, progress, waveform, isSignalWeak, addFrame } = useMeasurement(onComplete);
@@ -68,6 +67,7 @@ export function PulseMeasurement({ onComplete, onFailure, onCancel }: PulseMeasu
   useAnnouncement(t(`pulse.hints.${hint}.title`));
   return (
     <Screen
+      isImmediate
       title={t('pulse.title')}
       footer={<Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />}
     >

@@ -10,12 +10,11 @@ import { Tag } from '@Components/Tag';
 import { Caption, Text } from '@Components/Text';
 import { showToast } from '@Components/Toast';
 import { CATEGORIES } from '@Constants/categories';
-import { useAppContext } from '@Contexts/contexts';
+import { useAppContext, useTranslate } from '@Contexts/contexts';
 import type { PulseEstimate } from '@Domain/Pulse/estimatePulse';
 import { useRunAction } from '@Hooks/useRunAction';
 import { logPulse } from '@UseCases/Pulse/pulseReadings';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export const QUALITY_CATEGORIES = {
   good: CATEGORIES.success,
@@ -30,7 +29,7 @@ interface PulseResultProps {
 }
 
 export function PulseResult({ estimate: { bpm, quality }, onRetry, onClose }: PulseResultProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { device } = useAppContext();
   const runAction = useRunAction();
   const isPoor = quality === 'poor';
@@ -45,6 +44,7 @@ export function PulseResult({ estimate: { bpm, quality }, onRetry, onClose }: Pu
 
   return (
     <Screen
+      isImmediate
       title={t('pulse.title')}
       footer={
         <>

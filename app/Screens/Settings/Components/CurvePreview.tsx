@@ -1,13 +1,13 @@
 import { Card } from '@Components/Card';
 import { DayChart } from '@Components/Charts/DayChart';
 import { Caption } from '@Components/Text';
+import { useTranslate } from '@Contexts/contexts';
 import { createEnergyCurve } from '@Domain/Energy/energyCurve';
 import { listLevelPoints } from '@Domain/Energy/energyLevel';
 import type { Settings } from '@Domain/Settings/settings';
 import { countMinutesBetween, parseClockTime } from '@Domain/Time/clockTime';
 import type { SleepSchedule } from '@Domain/Time/dayFrame';
 import { HOUR_MIN } from '@Domain/Time/units';
-import { useTranslation } from 'react-i18next';
 
 /** The curve that a sleep schedule and a peak preference give before any rating. */
 export function CurvePreview({
@@ -15,7 +15,7 @@ export function CurvePreview({
   sleepTime,
   peakOffsetHours,
 }: SleepSchedule & Pick<Settings, 'peakOffsetHours'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (wakeTime === sleepTime) return null;
   const start = parseClockTime(wakeTime);
   const waking = { start, end: start + countMinutesBetween(wakeTime, sleepTime) };

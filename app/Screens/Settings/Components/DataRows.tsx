@@ -2,15 +2,14 @@ import { ListCard } from '@Components/Card';
 import { ListRow } from '@Components/ListRow';
 import { ChoiceSheet } from '@Components/Sheet';
 import { CATEGORIES } from '@Constants/categories';
-import { useOpenSheet } from '@Contexts/contexts';
+import { useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { useRunAction } from '@Hooks/useRunAction';
 import { useNavigation } from '@react-navigation/native';
 import { useLastExportText } from '@Screens/Data/hooks/useLastExportText';
 import { deleteAllData } from '@UseCases/Data/deleteAllData';
-import { useTranslation } from 'react-i18next';
 
 export function DataRows() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const runAction = useRunAction();
   const openSheet = useOpenSheet();

@@ -1,15 +1,15 @@
 import { SegmentedField } from '@Components/Fields/ChoiceFields';
+import { useTranslate } from '@Contexts/contexts';
 import { LOCALES } from '@Domain/Settings/settings';
 import { useQuery } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
 import { LANGUAGE_NAMES } from '@Locales/createI18n';
 import { readSettings } from '@UseCases/Settings/readSettings';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
-import { useTranslation } from 'react-i18next';
 
 /** Changes the language at once. */
 export function LanguageField() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   return (
     <SegmentedField

@@ -1,5 +1,6 @@
 import { Notice } from '@Components/Notice';
 import { CATEGORIES } from '@Constants/categories';
+import { useTranslate } from '@Contexts/contexts';
 import { useDeviceQuery } from '@Hooks/useDeviceQuery';
 import { useRunAction } from '@Hooks/useRunAction';
 import type { AppContext } from '@UseCases/context';
@@ -7,11 +8,10 @@ import {
   fetchReminderProblem,
   requestReminderPermission,
 } from '@UseCases/Reminders/reminderPermission';
-import { useTranslation } from 'react-i18next';
 
 /** Appears while reminders cannot arrive, or would arrive late. */
 export function ReminderBanner() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   const { data: problem, reloadQuery } = useDeviceQuery(fetchReminderProblem);
   if (!problem) return null;

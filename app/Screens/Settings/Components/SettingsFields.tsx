@@ -5,11 +5,11 @@ import { NumberField } from '@Components/Fields/TextField';
 import { WeekdayField } from '@Components/Fields/WeekdayField';
 import { Row } from '@Components/Stack';
 import { Caption } from '@Components/Text';
+import { useTranslate } from '@Contexts/contexts';
 import { applySleepSchedule, PEAK_PREFERENCES, type Settings } from '@Domain/Settings/settings';
 import type { SleepSchedule } from '@Domain/Time/dayFrame';
 import type { ValidatedForm } from '@Hooks/useValidatedForm';
 import { pick } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 
 import { CurvePreview } from './CurvePreview';
 
@@ -18,7 +18,7 @@ interface SectionProps {
 }
 
 function SleepFields({ form }: SectionProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const changeSchedule = (change: Partial<SleepSchedule>) =>
     form.setValues(applySleepSchedule(form.values, change));
   return (
@@ -52,7 +52,7 @@ function SleepFields({ form }: SectionProps) {
 }
 
 function WorkFields({ form }: SectionProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <Row align="flex-start">
@@ -71,7 +71,7 @@ function WorkFields({ form }: SectionProps) {
 }
 
 function BudgetFields({ form }: SectionProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <Row align="flex-start">
@@ -95,7 +95,7 @@ function BudgetFields({ form }: SectionProps) {
 }
 
 function ShutdownFields({ form }: SectionProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return <TimeField label={t('settings.shutdownTime')} {...form.bindField('shutdownTime')} />;
 }
 

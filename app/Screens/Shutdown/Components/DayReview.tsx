@@ -8,7 +8,7 @@ import { Row } from '@Components/Stack';
 import { Text } from '@Components/Text';
 import { showToast } from '@Components/Toast';
 import { CATEGORIES } from '@Constants/categories';
-import { useAppContext, useOpenSheet } from '@Contexts/contexts';
+import { useAppContext, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import type { Block } from '@Domain/Plan/block';
 import { countsAsPlanned } from '@Domain/Scores/integrity';
 import type { LocalDate } from '@Domain/Time/localDate';
@@ -24,13 +24,12 @@ import {
   listCarryOverDates,
   returnBlocksToTasks,
 } from '@UseCases/Shutdown/carryOver';
-import { useTranslation } from 'react-i18next';
 
 import { describeCarryOverDates } from '../describeCarryOverDates';
 
 /** Lists the day's blocks to tick, and sends unfinished work to a later day or to the task list. */
 export function DayReview({ date }: { date: LocalDate }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const context = useAppContext();
   const today = useToday();
   const runAction = useRunAction();

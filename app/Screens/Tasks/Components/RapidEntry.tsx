@@ -5,7 +5,7 @@ import { DiscardSheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
 import { Touchable } from '@Components/Touchable';
 import { CONTROL_HEIGHT, RADIUS } from '@Constants/layout';
-import { useOpenSheet, useTheme } from '@Contexts/contexts';
+import { useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import { parseTaskList } from '@Domain/Tasks/parseTaskList';
 import { MAX_TITLE_LENGTH, titleSchema } from '@Domain/Validation/fields';
 import { useRunAction } from '@Hooks/useRunAction';
@@ -13,7 +13,6 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { addTasks, readTaskDefaults } from '@UseCases/Tasks/editTasks';
 import { clamp } from 'es-toolkit';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 /** About how many characters fit on one line of the field. */
@@ -21,7 +20,7 @@ const LINE_LENGTH = 24;
 
 /** Adds a task on each Return and keeps the keyboard open. A pasted list adds a task per line. */
 export function RapidEntry() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const runAction = useRunAction();

@@ -6,7 +6,7 @@ import { Caption, Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import type { Category } from '@Constants/categories';
 import { GAP, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
-import { useFormatter, useOpenSheet, useTheme } from '@Contexts/contexts';
+import { useFormatter, useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import type { LocalDate } from '@Domain/Time/localDate';
 import { useRunAction } from '@Hooks/useRunAction';
 import { useShowUndoToast } from '@Hooks/useShowUndoToast';
@@ -14,8 +14,8 @@ import { joinDetails } from '@Locales/joinDetails';
 import type { AppContext } from '@UseCases/context';
 import { completeTask, reopenTask } from '@UseCases/Tasks/completeTask';
 import type { TaskView } from '@UseCases/Tasks/readTaskGroups';
+import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TaskSheet } from '../TaskSheet';
@@ -29,6 +29,7 @@ function TaskDetail({ icon, tone, label }: Category & { label: string }) {
   );
 }
 
+/** Compared by value, since a `view` loses its identity when its index in the list changes. */
 export const TaskRow = memo(function TaskRow({
   view,
   today,
@@ -36,7 +37,7 @@ export const TaskRow = memo(function TaskRow({
   view: TaskView;
   today: LocalDate;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const { formatDuration, formatRelativeDate, formatDateTime } = useFormatter();
   const runAction = useRunAction();
@@ -106,7 +107,7 @@ export const TaskRow = memo(function TaskRow({
       </Touchable>
     </Row>
   );
-});
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: {

@@ -2,9 +2,8 @@ import { Icon } from '@Components/Icon';
 import { Column } from '@Components/Stack';
 import { Caption } from '@Components/Text';
 import { RADIUS } from '@Constants/layout';
-import { useAppContext, useTheme } from '@Contexts/contexts';
+import { useAppContext, useTheme, useTranslate } from '@Contexts/contexts';
 import { findImageUri } from '@UseCases/Vision/visionCards';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
 /** Fills its parent. A missing file shows a placeholder. */
@@ -15,7 +14,7 @@ export function CardImage({
   imageName: string;
   resizeMode: 'cover' | 'contain';
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const uri = findImageUri(useAppContext(), imageName);
   return (

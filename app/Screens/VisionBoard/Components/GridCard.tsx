@@ -2,12 +2,11 @@ import { commonStyles } from '@Components/commonStyles';
 import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { GAP, LONG_PRESS_MS, MOTION_MS } from '@Constants/layout';
-import { useOpenSheet, useTheme } from '@Contexts/contexts';
+import { useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import type { VisionCard } from '@Domain/Vision/visionCard';
 import { useRunAction } from '@Hooks/useRunAction';
 import { moveVisionCard } from '@UseCases/Vision/visionCards';
 import { clamp, noop } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -35,7 +34,7 @@ function getCellOrigin(index: number, pitch: CellPitch) {
 }
 
 export function GridCard({ card, index, cardCount, pitch, drag, isLifted }: GridCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const runAction = useRunAction();
   const openSheet = useOpenSheet();

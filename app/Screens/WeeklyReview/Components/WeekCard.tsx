@@ -2,12 +2,11 @@ import { GradientCard } from '@Components/GradientCard';
 import { Column, Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import { RADIUS } from '@Constants/layout';
-import { useFormatter, useTheme } from '@Contexts/contexts';
+import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import type { WeekSummary } from '@Domain/Insights/summarizeWeek';
 import { NO_VALUE } from '@Locales/createFormatter';
 import { formatPercent } from '@Locales/formatPercent';
 import type { WeeklyReview } from '@UseCases/Insights/readWeeklyReview';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 const MAX_BAR_HEIGHT = 104;
@@ -51,7 +50,7 @@ export function WeekCard({
 }: {
   review: WeeklyReview;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { colors } = useTheme();
   const { formatDate, formatHours } = useFormatter();
   const changeMin =
