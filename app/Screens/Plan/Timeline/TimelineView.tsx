@@ -1,6 +1,6 @@
 import { DeferredMount } from '@Components/DeferredMount';
 import { useBottomClearance } from '@Components/Screen';
-import { SCREEN_PADDING, TAB_BAR_HEIGHT } from '@Constants/layout';
+import { SCREEN_PADDING } from '@Constants/layout';
 import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { toBlockTimes } from '@Domain/Plan/blockInput';
 import { SLOT_MIN } from '@Domain/Plan/Solver/planProblem';
@@ -91,7 +91,7 @@ export function TimelineView({ timeline, today }: { timeline: Timeline; today: L
   );
   const openingViewport = {
     start: getScrollY(scrolledMin),
-    end: getScrollY(scrolledMin) + viewportHeight - TAB_BAR_HEIGHT,
+    end: getScrollY(scrolledMin) + viewportHeight,
   };
 
   function handleLayout(event: LayoutChangeEvent) {

@@ -1,4 +1,5 @@
 import { commonStyles } from '@Components/commonStyles';
+import { DeferredMount } from '@Components/DeferredMount';
 import { GAP, SCREEN_PADDING } from '@Constants/layout';
 import { moveCard, type VisionCard } from '@Domain/Vision/visionCard';
 import { useState } from 'react';
@@ -13,7 +14,7 @@ const CARD_ASPECT_RATIO = 0.8;
 const VISIBLE_ROW_COUNT = 5;
 
 export function CardGrid({ cards }: { cards: VisionCard[] }) {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [firstVisibleRow, setFirstVisibleRow] = useState(0);
   const pitchWidth = (width - 2 * SCREEN_PADDING + GAP) / COLUMN_COUNT;
@@ -47,15 +48,19 @@ export function CardGrid({ cards }: { cards: VisionCard[] }) {
             const isMounted = isLifted || (rowOffset >= -1 && rowOffset < VISIBLE_ROW_COUNT);
             return (
               isMounted && (
-                <GridCard
+                <DeferredMount
                   key={card.id}
-                  card={card}
-                  index={index}
-                  cardCount={cards.length}
-                  pitch={pitch}
-                  drag={drag}
-                  isLifted={isLifted}
-                />
+                  isDeferred={!isLifted && rowOffset >= Math.floor(height / pitch.height)}
+                >
+                  <GridCard
+                    card={card}
+                    index={index}
+                    cardCount={cards.length}
+                    pitch={pitch}
+                    drag={drag}
+                    isLifted={isLifted}
+                  />
+                </DeferredMount>
               )
             );
           })}
