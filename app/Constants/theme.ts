@@ -13,7 +13,7 @@ const TONE_FILLS = {
 
 export type ToneName = keyof typeof TONE_FILLS;
 
-export interface Tone {
+interface Tone {
   fill: string;
   /** The fill at 18% opacity. */
   tint: string;

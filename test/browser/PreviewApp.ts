@@ -6,7 +6,7 @@ import type { TFunction } from 'i18next';
 
 import type { PreviewOptions } from '../../dev/previewOptions';
 
-export const DEFAULT_TIME = '2027-01-12T09:41';
+const DEFAULT_TIME = '2027-01-12T09:41';
 
 type Role = Parameters<Page['getByRole']>[0];
 

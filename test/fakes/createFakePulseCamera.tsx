@@ -16,7 +16,7 @@ const DISRUPTION_TIME_MS = 5 * SECOND_MS;
 export type PulseScenario =
   'clean' | 'weak' | 'noise' | 'uncovered' | 'lifted' | 'noTorch' | 'noCamera' | 'interrupted';
 
-export interface FakePulseCameraState {
+interface FakePulseCameraState {
   permission: PermissionStatus;
   /** The status that a request produces while `permission` is undetermined. */
   permissionAnswer: PermissionStatus;

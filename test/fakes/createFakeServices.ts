@@ -24,7 +24,7 @@ function createMemoryStorage() {
   return { ...storage, values };
 }
 
-export interface FakeServiceOptions {
+interface FakeServiceOptions {
   /** The local time as `YYYY-MM-DDTHH:mm`. */
   time: string;
   timeZone: string;

@@ -7,7 +7,7 @@ import {
 } from '@Domain/Validation/fields';
 import * as z from 'zod';
 
-export const MAX_HABIT_NAME_LENGTH = 40;
+const MAX_HABIT_NAME_LENGTH = 40;
 export const HABIT_WINDOWS = ['morning', 'afternoon', 'evening'] as const;
 /** A log can be corrected on today's date and this many earlier dates. */
 export const CORRECTION_DAY_COUNT = 7;

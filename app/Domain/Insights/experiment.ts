@@ -3,8 +3,8 @@ import { idSchema, localDateSchema } from '@Domain/Validation/fields';
 import * as z from 'zod';
 
 export const EXPERIMENT_METRICS = ['bodyBattery', 'focusMin', 'sleepMin'] as const;
-export const MAX_CHANGE_LENGTH = 80;
-export const MAX_HYPOTHESIS_LENGTH = 160;
+const MAX_CHANGE_LENGTH = 80;
+const MAX_HYPOTHESIS_LENGTH = 160;
 
 export const experimentInputSchema = z.object({
   change: z.string().trim().min(1).max(MAX_CHANGE_LENGTH),

@@ -6,7 +6,7 @@ import { maxBy, sumBy } from 'es-toolkit';
 
 import { averageSeries, createScoreSeries, type DailyValue } from './series';
 
-export interface WeekRecords {
+interface WeekRecords {
   range: DateRange;
   scores: DailyScore[];
   habits: Habit[];

@@ -29,7 +29,7 @@ const MIN_SHAPE_CORRELATION = 0.6;
 /** Allows for the incomplete beats at both ends of a recording. */
 const EDGE_ALLOWANCE_MS = 2500;
 
-export interface Rhythm {
+interface Rhythm {
   bpm: number;
   /** The share of time (0–1) in regular beat intervals, weighted by shape and steadiness. */
   score: number;

@@ -7,7 +7,7 @@ const SATURATED_RED = 250;
 const MIN_UNCOVERED_BRIGHTNESS = 100;
 
 /** A dim frame that is not red is `ambiguous`: a dark scene, or a white-balanced finger. */
-export type LensCoverage = 'covered' | 'uncovered' | 'ambiguous';
+type LensCoverage = 'covered' | 'uncovered' | 'ambiguous';
 
 /** Tissue transmits red and absorbs green and blue, from the torch and from ambient light alike. */
 function isRedDominant({ red, green, blue }: PulseFrame): boolean {

@@ -8,7 +8,7 @@ const MIN_WAVEFORM_DURATION_MS = 500;
 const WAVEFORM_DURATION_MS = 5000;
 const WAVEFORM_LOW_PASS_HZ = 4;
 
-export interface LiveFeedback {
+interface LiveFeedback {
   /** From 0 to 1. */
   progress: number;
   /** Up to 250 evenly spaced samples of the last 5 seconds, from −1 to 1. Beats are positive. */

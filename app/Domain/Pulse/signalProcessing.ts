@@ -6,7 +6,7 @@ import { quantile, sampleSkewness } from 'simple-statistics';
 import { getDurationMs } from './frameSeries';
 import type { PulseFrame } from './pulseFrame';
 
-export const SAMPLE_RATE_HZ = 50;
+const SAMPLE_RATE_HZ = 50;
 export const SAMPLE_INTERVAL_MS = SECOND_MS / SAMPLE_RATE_HZ;
 
 const HIGH_PASS_HZ = 0.5;

@@ -16,7 +16,7 @@ import { useRunAction } from '@Hooks/useRunAction';
 import { logPulse } from '@UseCases/Pulse/pulseReadings';
 import { useEffect } from 'react';
 
-export const QUALITY_CATEGORIES = {
+const QUALITY_CATEGORIES = {
   good: CATEGORIES.success,
   fair: CATEGORIES.warning,
   poor: CATEGORIES.error,
