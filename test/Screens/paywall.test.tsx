@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { isAutopilotActive } from '@UseCases/Autopilot/runAutopilot';
+import { delay } from 'es-toolkit';
 
 import type { BillingScenario } from '../../dev/billing.fake';
 import { createTestContext } from '../support/createTestContext';
@@ -111,4 +112,17 @@ test('Autopilot is on after a purchase from its switch', async () => {
   await pressControl('Start free trial');
 
   expect(isAutopilotActive(context)).toBe(true);
+});
+
+test('an answer that arrives after the timeout replaces the timeout notice', async () => {
+  const context = await createTestContext();
+  jest
+    .spyOn(context.billing, 'purchase')
+    .mockImplementation(() => delay(20_000).then(() => ({ status: 'pending' })));
+  await renderApp(context, 'Paywall');
+  await pressControl('Start free trial');
+
+  await advanceTimers(20_000);
+
+  expect(screen.getByText('Your purchase is pending')).toBeOnTheScreen();
 });

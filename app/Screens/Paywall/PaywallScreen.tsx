@@ -135,7 +135,9 @@ function Offer({ source }: { source: PromptName }) {
                 <Button
                   label={getPurchaseLabel(product)}
                   isBusy={isBusy}
-                  onPress={() => contactStore((context) => purchasePremium(context, product.id))}
+                  onPress={() =>
+                    contactStore((context) => purchasePremium(context, product.id, setOutcome))
+                  }
                 />
               </>
             )}
@@ -166,7 +168,7 @@ function Offer({ source }: { source: PromptName }) {
         variant="text"
         label={t('paywall.restore')}
         disabled={isBusy}
-        onPress={() => contactStore(restorePremium)}
+        onPress={() => contactStore((context) => restorePremium(context, setOutcome))}
       />
       <Caption preset="small">{t('paywall.terms')}</Caption>
       <Caption preset="small">{t('about.privacy')}</Caption>
