@@ -6,7 +6,7 @@ import { getImagePath } from '@UseCases/Data/filePaths';
 const MAX_IMAGE_SIDE_PX = 1440;
 
 export function countVisionCards(context: AppContext): number {
-  return visionCardRepository.listAll(context.database).length;
+  return listVisionCards(context).length;
 }
 
 export function listVisionCards(context: AppContext): VisionCard[] {
