@@ -2,7 +2,9 @@ import '@expo/metro-runtime';
 
 import { CommonActions } from '@react-navigation/native';
 import { navigationRef } from '@Routes/Routes';
+import { memoize } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
+import { Dimensions, type ScaledSize } from 'react-native';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../App';
@@ -19,6 +21,13 @@ function openScreen(name: string): void {
   navigationRef.dispatch(
     isTab ? CommonActions.navigate('Tabs', { screen: name }) : CommonActions.navigate(name),
   );
+}
+
+/** Stands in for the system's text size, which a browser always reports as 1. */
+function setFontScale(fontScale: number): void {
+  const getDimensions = Dimensions.get;
+  const addFontScale = memoize((size: ScaledSize) => ({ ...size, fontScale }));
+  Dimensions.get = (name) => addFontScale(getDimensions(name));
 }
 
 /** A desktop window shows the same page again, in a frame of phone size. */
@@ -44,6 +53,7 @@ async function startPreview(): Promise<void> {
   const screenName = options.screen;
   if (screenName) navigationRef.addListener('ready', () => openScreen(screenName));
   document.documentElement.lang = options.language;
+  setFontScale(options.fontScale);
 
   registerRootComponent(() => (
     <SafeAreaProvider>

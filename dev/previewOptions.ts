@@ -17,6 +17,7 @@ const previewOptionsSchema = z.object({
   screen: z.string().optional(),
   snapshot: z.stringbool().default(false),
   insets: z.stringbool().default(false),
+  fontScale: z.coerce.number().default(1),
   health: z
     .enum(['granted', 'denied', 'unavailable', 'partial', 'inBed', 'failing', 'slow'])
     .default('granted'),

@@ -1,13 +1,22 @@
 import type { Category, IconName } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
-import { type ColorName, resolveColor } from '@Constants/theme';
+import type { ColorName } from '@Constants/theme';
+import { getTextColorStyles } from '@Constants/typography';
 import { useTheme } from '@Contexts/contexts';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memoize } from 'es-toolkit';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { commonStyles } from './commonStyles';
 
 export const ICON_FONT_ASSETS = Ionicons.font;
+
+const getGlyphStyle = memoize(
+  (fontSize: number) =>
+    StyleSheet.create({
+      glyph: { fontFamily: Ionicons.getFontFamily(), fontSize, userSelect: 'none' },
+    }).glyph,
+);
 
 interface IconProps {
   name: IconName;
@@ -22,7 +31,7 @@ export function Icon({ name, size = 20, color = 'text' }: IconProps) {
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, { fontSize: size, color: resolveColor(theme, color) }]}
+      style={[getGlyphStyle(size), getTextColorStyles(theme)[color]]}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
@@ -47,7 +56,3 @@ export function IconBadge({ category, size = 40, isRound, isFilled }: IconBadgeP
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
-});

@@ -15,18 +15,21 @@ import { Glow } from './Glow';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-interface ScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'refreshControl'> {
+interface ScreenFrameProps extends PropsWithChildren {
   /** Shows a back button and this title, which are drawn before the content. */
   title?: string;
   headerAction?: ReactNode;
   /** Stays above the scrolling content, in place of `title`. */
   header?: ReactNode;
+  /** Draws the content together with `title`. Set when one route swaps several screens. */
+  isImmediate?: boolean;
+}
+
+interface ScreenBodyProps extends PropsWithChildren, Pick<ScrollViewProps, 'refreshControl'> {
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
   /** Set when the children bring their own scroll view. */
   hasOwnScroll?: boolean;
-  /** Draws the content together with `title`. Set when one route swaps several screens. */
-  isImmediate?: boolean;
 }
 
 /** Returns the space that scrolling content leaves for the tab bar or the home indicator. */
@@ -50,22 +53,52 @@ function BackHeader({ title, action }: { title: string; action: ReactNode }) {
   );
 }
 
-/** Handles the background, the safe areas, scrolling and the keyboard. */
-export function Screen({
-  title,
-  headerAction,
-  header,
-  footer,
-  hasOwnScroll,
-  isImmediate,
-  refreshControl,
-  children,
-}: ScreenProps) {
+/** The scrolling content and the footer of a `Screen`. */
+export function ScreenBody({ footer, hasOwnScroll, refreshControl, children }: ScreenBodyProps) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight(use(HasOpenSheetContext));
   const bottomClearance = useBottomClearance();
   const paddingBottom = keyboardHeight > 0 ? GAP : bottomClearance;
+  return (
+    <>
+      {hasOwnScroll ? (
+        children
+      ) : (
+        <FormScrollView
+          isKeyboardOpen={keyboardHeight > 0}
+          showsVerticalScrollIndicator={false}
+          refreshControl={refreshControl}
+          contentContainerStyle={[
+            commonStyles.scrollContent,
+            { paddingBottom: footer ? GAP : paddingBottom },
+          ]}
+        >
+          {children}
+        </FormScrollView>
+      )}
+      {footer && (
+        <Column gap={8} style={[styles.footer, { paddingBottom, borderColor: colors.border }]}>
+          {footer}
+        </Column>
+      )}
+      {keyboardHeight > 0 && <View style={{ height: keyboardHeight }} />}
+    </>
+  );
+}
+
+/**
+ * The background and the header of a `Screen`. A screen with a slow query uses it directly, and
+ * runs the query in the component that renders its `ScreenBody`.
+ */
+export function ScreenFrame({
+  title,
+  headerAction,
+  header,
+  isImmediate,
+  children,
+}: ScreenFrameProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
     <View
       style={[
@@ -73,35 +106,35 @@ export function Screen({
         {
           backgroundColor: colors.background,
           paddingTop: Math.max(insets.top, 8) + 4,
-          paddingBottom: keyboardHeight,
         },
       ]}
     >
       <Glow />
       {title === undefined ? header : <BackHeader title={title} action={headerAction} />}
       <DeferredMount isDeferred={title !== undefined && !isImmediate}>
-        {hasOwnScroll ? (
-          children
-        ) : (
-          <FormScrollView
-            isKeyboardOpen={keyboardHeight > 0}
-            showsVerticalScrollIndicator={false}
-            refreshControl={refreshControl}
-            contentContainerStyle={[
-              commonStyles.scrollContent,
-              { paddingBottom: footer ? GAP : paddingBottom },
-            ]}
-          >
-            {children}
-          </FormScrollView>
-        )}
-        {footer && (
-          <Column gap={8} style={[styles.footer, { paddingBottom, borderColor: colors.border }]}>
-            {footer}
-          </Column>
-        )}
-      </DeferredMount>
+        {children}
+      </DeferredMount>{' '}
     </View>
+  );
+}
+
+/** Handles the background, the safe areas, scrolling and the keyboard. */
+export function Screen({
+  title,
+  headerAction,
+  header,
+  isImmediate,
+  ...bodyProps
+}: ScreenFrameProps & ScreenBodyProps) {
+  return (
+    <ScreenFrame
+      title={title}
+      headerAction={headerAction}
+      header={header}
+      isImmediate={isImmediate}
+    >
+      <ScreenBody {...bodyProps} />
+    </ScreenFrame>
   );
 }
 

@@ -1,4 +1,5 @@
 import { GAP } from '@Constants/layout';
+import { memoize } from 'es-toolkit';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { commonStyles } from './commonStyles';
@@ -11,21 +12,32 @@ interface StackProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
 }
 
+/** The app uses few combinations, so each becomes one static style. */
+const getLayoutStyle = memoize((layout: ViewStyle) => StyleSheet.create({ layout }).layout, {
+  getCacheKey: (layout) => Object.values(layout).join(),
+});
+
 export function Column({ gap = GAP, fill, align, justify, style, ...props }: StackProps) {
+  const layout = getLayoutStyle({ gap, alignItems: align, justifyContent: justify });
+  return <View {...props} style={[layout, fill && commonStyles.fill, style]} />;
+}
+
+export function Row({
+  gap = GAP,
+  fill,
+  align = 'center',
+  justify,
+  wrap,
+  style,
+  ...props
+}: StackProps & { wrap?: boolean }) {
+  const layout = getLayoutStyle({ gap, alignItems: align, justifyContent: justify });
   return (
     <View
       {...props}
-      style={[
-        { gap, alignItems: align, justifyContent: justify },
-        fill && commonStyles.fill,
-        style,
-      ]}
+      style={[styles.row, layout, wrap && styles.wrap, fill && commonStyles.fill, style]}
     />
   );
-}
-
-export function Row({ align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
-  return <Column {...props} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrap: { flexWrap: 'wrap' } });

@@ -1,6 +1,6 @@
 import { COMPACT_FONT_SCALE } from '@Constants/layout';
-import { type ColorName, resolveColor } from '@Constants/theme';
-import { TEXT_PRESETS, type TextPreset } from '@Constants/typography';
+import type { ColorName } from '@Constants/theme';
+import { getTextColorStyles, TEXT_PRESETS, type TextPreset } from '@Constants/typography';
 import { FontScaleContext, useTheme } from '@Contexts/contexts';
 import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
@@ -40,7 +40,7 @@ export function Text({
         TEXT_PRESETS[preset],
         scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
         isCentered && commonStyles.centeredText,
-        { color: resolveColor(theme, color) },
+        getTextColorStyles(theme)[color],
         style,
       ]}
     />

@@ -6,6 +6,7 @@ export const MIN_TOUCH_SIZE = 44;
 export const TAB_BAR_HEIGHT = 62;
 /** How far the "+" button rises above the tab bar. */
 export const ADD_BUTTON_RISE = 26;
+export const SHEET_HANDLE_HEIGHT = 24;
 export const RADIUS = { tile: 12, card: 15, sheet: 20, pill: 999 };
 export const MOTION_MS = 260;
 export const LONG_PRESS_MS = 300;

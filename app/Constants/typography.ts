@@ -1,7 +1,10 @@
 import { Geologica_300Light } from '@expo-google-fonts/geologica/300Light';
 import { Geologica_500Medium } from '@expo-google-fonts/geologica/500Medium';
 import { Geologica_600SemiBold } from '@expo-google-fonts/geologica/600SemiBold';
+import { mapValues, memoize } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
+
+import type { Theme } from './theme';
 
 export const FONT_ASSETS = { Geologica_300Light, Geologica_500Medium, Geologica_600SemiBold };
 
@@ -24,3 +27,11 @@ export const TEXT_PRESETS = StyleSheet.create({
 });
 
 export type TextPreset = keyof typeof TEXT_PRESETS;
+
+/** Returns the style of each text colour. Static styles are resolved once, not on every render. */
+export const getTextColorStyles = memoize(({ colors, tones }: Theme) =>
+  StyleSheet.create({
+    ...mapValues(colors, (color) => ({ color })),
+    ...mapValues(tones, ({ text }) => ({ color: text })),
+  }),
+);

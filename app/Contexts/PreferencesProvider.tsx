@@ -1,11 +1,18 @@
 import { DARK_THEME, LIGHT_THEME } from '@Constants/theme';
+import { useIsDarkSelected } from '@Hooks/useIsDarkSelected';
 import { useQuery } from '@Hooks/useQuery';
 import { createFormatter } from '@Locales/createFormatter';
 import type { AppContext } from '@UseCases/context';
 import { readSettings } from '@UseCases/Settings/readSettings';
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, useEffect, useLayoutEffect, useMemo } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import {
+  type PropsWithChildren,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+} from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { FontScaleContext, FormatterProvider, ThemeProvider, useAppContext } from './contexts';
 import { TranslationProvider } from './TranslationProvider';
@@ -19,8 +26,8 @@ function readPreferences(context: AppContext) {
 export function PreferencesProvider({ children }: PropsWithChildren) {
   const { i18n, device, clock } = useAppContext();
   const { locale, theme, regional } = useQuery(readPreferences);
-  const systemScheme = useColorScheme();
-  const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
+  // A new theme renders every component, so the control that selects it changes first.
+  const isDark = useDeferredValue(useIsDarkSelected());
   const formatter = useMemo(
     () => createFormatter(i18n.getFixedT(locale), locale, regional, clock),
     [i18n, locale, regional, clock],

@@ -1,39 +1,33 @@
-import { commonStyles } from '@Components/commonStyles';
+import { SheetFrame } from '@Components/SheetFrame';
 import { MOTION_MS } from '@Constants/layout';
 import { type PropsWithChildren, type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import {
-  CurrentSheetProvider,
-  HasOpenSheetContext,
-  IsSheetClosingContext,
-  OpenSheetProvider,
-} from './contexts';
+import { HasOpenSheetContext, OpenSheetProvider } from './contexts';
 
 interface SheetEntry {
   id: number;
-  element: ReactElement;
+  element: ReactElement | null;
   isClosing: boolean;
 }
 
-function SheetScope({
-  id,
-  element,
-  isClosing,
-  onClose,
-}: SheetEntry & { onClose: (id: number) => void }) {
-  return (
-    <CurrentSheetProvider value={{ closeSheet: () => onClose(id) }}>
-      <IsSheetClosingContext value={isClosing}>{element}</IsSheetClosingContext>
-    </CurrentSheetProvider>
-  );
+function createEmptyEntry(id: number): SheetEntry {
+  return { id, element: null, isClosing: false };
+}
+
+/** The last entry is always empty, so that its frame is mounted before the next sheet opens. */
+function pushSheet(entries: SheetEntry[], element: ReactElement): SheetEntry[] {
+  // A double tap opens one sheet.
+  if (entries.some((entry) => entry.element?.type === element.type && !entry.isClosing))
+    return entries;
+  const emptyEntry = entries[entries.length - 1];
+  return [...entries.slice(0, -1), { ...emptyEntry, element }, createEmptyEntry(emptyEntry.id + 1)];
 }
 
 /** Stacks sheets above `children` as ordinary views, so toasts and pickers can cover them. */
 export function SheetHost({ children }: PropsWithChildren) {
-  const [entries, setEntries] = useState<SheetEntry[]>([]);
-  const nextId = useRef(0);
-  const topEntry = entries.filter(({ isClosing }) => !isClosing).at(-1);
+  const [entries, setEntries] = useState([createEmptyEntry(0)]);
+  const topEntry = entries.filter(({ element, isClosing }) => element && !isClosing).at(-1);
 
   const hasOpenSheet = useRef(false);
   useEffect(() => {
@@ -42,14 +36,7 @@ export function SheetHost({ children }: PropsWithChildren) {
 
   function openSheet(element: ReactElement) {
     Keyboard.dismiss();
-    nextId.current += 1;
-    const entry = { id: nextId.current, element, isClosing: false };
-    // A double tap opens one sheet.
-    setEntries((current) =>
-      current.some((open) => open.element.type === element.type && !open.isClosing)
-        ? current
-        : [...current, entry],
-    );
+    setEntries((current) => pushSheet(current, element));
   }
 
   function closeSheet(id: number) {
@@ -73,14 +60,7 @@ export function SheetHost({ children }: PropsWithChildren) {
         <HasOpenSheetContext value={hasOpenSheet}>{children}</HasOpenSheetContext>
       </View>
       {entries.map((entry) => (
-        <View
-          key={entry.id}
-          collapsable={false}
-          aria-hidden={entry !== topEntry}
-          style={[StyleSheet.absoluteFill, entry.isClosing && commonStyles.inert]}
-        >
-          <SheetScope {...entry} onClose={closeSheet} />
-        </View>
+        <SheetFrame key={entry.id} {...entry} isTopmost={entry === topEntry} onClose={closeSheet} />
       ))}
     </OpenSheetProvider>
   );

@@ -29,8 +29,11 @@ export const [CurrentSheetProvider, useCurrentSheet] = createRequiredContext<{
   closeSheet: () => void;
 }>('CurrentSheet');
 
-/** Apart from `useCurrentSheet`, so that closing a sheet does not render its content. */
-export const IsSheetClosingContext = createContext(false);
+/** Connects a `Sheet` to its frame, which asks before it discards unsaved changes. */
+export const [SheetDismissalProvider, useSheetDismissal] = createRequiredContext<{
+  requestClose: () => void;
+  setHasUnsavedChanges: (hasUnsavedChanges: boolean) => void;
+}>('SheetDismissal');
 
 /** A ref, so that opening a sheet does not render the screens behind it. */
 export const HasOpenSheetContext = createContext<RefObject<boolean>>({ current: false });

@@ -3,33 +3,51 @@ import { memoize } from 'es-toolkit';
 
 import type { Database } from './database';
 
-// Screens read again after every write. This keeps each result until its table changes, so only
-// the tables that were written reach SQLite. Cached rows are shared and must not be mutated.
+// Screens read again after every write. This keeps each result until a write can have changed it,
+// so only those results reach SQLite. Cached rows are shared and must not be mutated.
 
-/** A larger result comes from an import or an export, and is read once. */
-const MAX_CACHED_ROW_COUNT = 500;
+type ColumnValues = Record<string, unknown>;
 
-const getTableCaches = memoize((_: Database) => new Map<SQLiteTable, Map<string, unknown[]>>());
-
-/** `key` identifies the query and its parameters among those of `table`. */
-export function readThroughCache<Row>(
-  database: Database,
-  table: SQLiteTable,
-  key: string,
-  readRows: () => Row[],
-): Row[] {
-  const tableCaches = getTableCaches(database);
-  const tableCache = tableCaches.get(table) ?? new Map<string, unknown[]>();
-  const rows = (tableCache.get(key) as Row[] | undefined) ?? readRows();
-  if (rows.length <= MAX_CACHED_ROW_COUNT) tableCaches.set(table, tableCache.set(key, rows));
-  return [...rows];
+interface CacheEntry {
+  rows: ColumnValues[];
+  /** Set when `rows` are all the rows with these values. Otherwise any write can change them. */
+  filter?: ColumnValues;
 }
 
-/** Every statement that changes `table` has to call this. */
+const getTableCaches = memoize((_: Database) =>
+  memoize((_table: SQLiteTable) => new Map<string, CacheEntry>()),
+);
+
+/** Returns the results of `table`, under keys that identify a query and its parameters. */
+export function getTableCache(database: Database, table: SQLiteTable): Map<string, CacheEntry> {
+  return getTableCaches(database)(table);
+}
+
+function createMatcher(values: ColumnValues): (row: ColumnValues) => boolean {
+  const names = Object.keys(values);
+  return (row) => names.every((name) => row[name] === values[name]);
+}
+
+/** Drops the results that hold the row with `primaryKey`, and those that `newRow` would join. */
+export function invalidateRow(
+  database: Database,
+  table: SQLiteTable,
+  primaryKey: ColumnValues,
+  newRow?: ColumnValues,
+): void {
+  const cache = getTableCache(database, table);
+  const hasPrimaryKey = createMatcher(primaryKey);
+  cache.forEach(({ rows, filter }, key) => {
+    if (!filter || (newRow && createMatcher(filter)(newRow)) || rows.some(hasPrimaryKey))
+      cache.delete(key);
+  });
+}
+
+/** Every statement that changes `table` has to call this or `invalidateRow`. */
 export function invalidateTable(database: Database, table: SQLiteTable): void {
-  getTableCaches(database).delete(table);
+  getTableCache(database, table).clear();
 }
 
 export function invalidateAllTables(database: Database): void {
-  getTableCaches(database).clear();
+  getTableCaches(database).cache.clear();
 }

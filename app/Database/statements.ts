@@ -1,78 +1,19 @@
-import type { DateRange } from '@Domain/Time/localDate';
-import { between, eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { getTableConfig, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { chunk, mapValues, memoize } from 'es-toolkit';
+import { chunk, mapValues, memoize, once, pick } from 'es-toolkit';
 
 import type { Database } from './database';
-import { invalidateTable, readThroughCache } from './readCache';
+import { invalidateRow, invalidateTable } from './readCache';
 import * as schema from './schema';
 
-// Building a statement costs drizzle more than SQLite needs to run it, so each is built once per database.
+// The statements that write. Like the queries, each is built once per database.
 
 const INSERT_BATCH_SIZE = 100;
 
 type Row<Table extends SQLiteTable> = Table['$inferSelect'];
-type PlaceholderValues = Record<string, string | number>;
-
-let queryCount = 0;
 
 function createPlaceholders(table: SQLiteTable) {
   return mapValues(getTableColumns(table), (_, name) => sql.placeholder(name));
-}
-
-/** Returns a query whose results are cached. The statement must read no table but `table`. */
-export function createCachedQuery<Result>(
-  table: SQLiteTable,
-  buildStatement: (database: Database) => {
-    prepare(): { all(values?: PlaceholderValues): Result[] };
-  },
-) {
-  const queryId = queryCount++;
-  const getStatement = memoize((database: Database) => buildStatement(database).prepare());
-  return (database: Database, values: PlaceholderValues = {}) =>
-    readThroughCache(database, table, `${queryId} ${JSON.stringify(values)}`, () =>
-      getStatement(database).all(values),
-    );
-}
-
-/** Rows with equal `orderColumn` stay in insertion order. */
-export function createListQuery<Table extends SQLiteTable>(
-  table: Table,
-  orderColumn: SQLiteColumn,
-) {
-  const listRows = createCachedQuery(table, (database) =>
-    database
-      .select()
-      .from<SQLiteTable>(table)
-      .orderBy(orderColumn, sql`rowid`),
-  );
-  return (database: Database) => listRows(database) as Row<Table>[];
-}
-
-export function createRangeQuery<Table extends SQLiteTable & { date: SQLiteColumn }>(
-  table: Table,
-  orderColumn: SQLiteColumn = table.date,
-) {
-  const listRows = createCachedQuery(table, (database) =>
-    database
-      .select()
-      .from<SQLiteTable>(table)
-      .where(between(table.date, sql.placeholder('firstDate'), sql.placeholder('lastDate')))
-      .orderBy(orderColumn),
-  );
-  return (database: Database, { firstDate, lastDate }: DateRange) =>
-    listRows(database, { firstDate, lastDate }) as Row<Table>[];
-}
-
-export function createFindQuery<Table extends SQLiteTable>(table: Table, keyColumn: SQLiteColumn) {
-  const listRows = createCachedQuery(table, (database) =>
-    database
-      .select()
-      .from<SQLiteTable>(table)
-      .where(eq(keyColumn, sql.placeholder('key'))),
-  );
-  return (database: Database, key: string | number) =>
-    (listRows(database, { key }) as Row<Table>[]).at(0) ?? null;
 }
 
 export function createUpsert<Table extends SQLiteTable>(
@@ -92,8 +33,9 @@ export function createUpsert<Table extends SQLiteTable>(
       })
       .prepare(),
   );
+  const keyNames = keyColumns.map(({ name }) => name);
   return (database: Database, row: Row<Table>) => {
-    invalidateTable(database, table);
+    invalidateRow(database, table, pick(row, keyNames), row);
     getStatement(database).run(row);
   };
 }
@@ -140,7 +82,7 @@ function listReferencingTables(table: SQLiteTable): SQLiteTable[] {
 }
 
 export function createDelete(table: SQLiteTable, keyColumn: SQLiteColumn) {
-  const affectedTables = [table, ...listReferencingTables(table)];
+  const getReferencingTables = once(() => listReferencingTables(table));
   const getStatement = memoize((database: Database) =>
     database
       .delete(table)
@@ -148,7 +90,10 @@ export function createDelete(table: SQLiteTable, keyColumn: SQLiteColumn) {
       .prepare(),
   );
   return (database: Database, key: string) => {
-    affectedTables.forEach((affectedTable) => invalidateTable(database, affectedTable));
+    invalidateRow(database, table, { [keyColumn.name]: key });
+    getReferencingTables().forEach((referencingTable) =>
+      invalidateTable(database, referencingTable),
+    );
     getStatement(database).run({ key });
   };
 }

@@ -1,11 +1,12 @@
 import type { AppContext } from '@UseCases/context';
-import { delay } from 'es-toolkit';
 import { useRef, useState } from 'react';
 
 import { useRunAction } from './useRunAction';
 
 /** Lets a busy indicator paint before synchronous work blocks the thread. */
-const PAINT_DELAY_MS = 30;
+function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
 
 /** Like `useRunAction`, for an action that takes long enough to need a busy state. */
 export function useBusyAction() {
@@ -17,7 +18,7 @@ export function useBusyAction() {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsBusy(true);
-    await delay(PAINT_DELAY_MS);
+    await waitForPaint();
     await runAction(action);
     isRunning.current = false;
     setIsBusy(false);

@@ -4,7 +4,10 @@ import { NavigationContext } from '@react-navigation/native';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { AppContext } from '@UseCases/context';
 import { getToday } from '@UseCases/Day/currentDay';
+import { noop } from 'es-toolkit';
 import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
+
+import { scheduleIdleTask } from './scheduleIdleTask';
 
 type QueryArguments = (string | number | boolean | null | undefined)[];
 type Query<Args extends QueryArguments, Result> = (context: AppContext, ...args: Args) => Result;
@@ -22,7 +25,7 @@ function createSnapshotReader<Result>(context: AppContext, read: () => Result): 
 
 /**
  * Returns the result of a module-level `query`, read again after every write and every minute.
- * A hidden screen catches up when it is focused.
+ * A hidden screen catches up in an idle period, or at the latest when it is focused.
  */
 export function useQuery<Args extends QueryArguments, Result>(
   query: Query<Args, Result>,
@@ -38,11 +41,15 @@ export function useQuery<Args extends QueryArguments, Result>(
   );
   const subscribe = useCallback(
     (listener: () => void) => {
+      let cancelCatchUp = noop;
       const unsubscribeFromFocus = navigation?.addListener('focus', listener);
       const unsubscribeFromChanges = context.changes.subscribe(() => {
+        cancelCatchUp();
         if (navigation?.isFocused() ?? true) listener();
+        else cancelCatchUp = scheduleIdleTask(listener);
       });
       return () => {
+        cancelCatchUp();
         unsubscribeFromFocus?.();
         unsubscribeFromChanges();
       };

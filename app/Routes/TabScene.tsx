@@ -1,10 +1,12 @@
 import { ThemeProvider, useTheme } from '@Contexts/contexts';
+import { scheduleIdleTask } from '@Hooks/scheduleIdleTask';
 import { useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, useDeferredValue } from 'react';
+import { type PropsWithChildren, startTransition, useEffect, useState } from 'react';
 
-/** A hidden tab stays mounted, and takes a new theme after the visible screen has been drawn. */
+/** A hidden tab stays mounted, and takes a new theme in an idle period. */
 export function TabScene({ children }: PropsWithChildren) {
   const theme = useTheme();
-  const deferredTheme = useDeferredValue(theme);
-  return <ThemeProvider value={useIsFocused() ? theme : deferredTheme}>{children}</ThemeProvider>;
+  const [idleTheme, setIdleTheme] = useState(theme);
+  useEffect(() => scheduleIdleTask(() => startTransition(() => setIdleTheme(theme))), [theme]);
+  return <ThemeProvider value={useIsFocused() ? theme : idleTheme}>{children}</ThemeProvider>;
 }

@@ -1,20 +1,19 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
-/** Mounts Plan and loads the form and sheet libraries, one in each idle period after start-up. */
+/** Mounts the other tabs and loads the form library, one in each idle period after start-up. */
 export function useIdlePreload(navigation: BottomTabBarProps['navigation']): void {
   useEffect(() => {
-    function preloadPlan() {
+    const preloadTasks = (['Plan', 'Focus', 'More'] as const).map((name) => () => {
       // Preloading an open screen would reset its params.
       const { routeNames, index } = navigation.getState();
-      if (routeNames[index] !== 'Plan') navigation.preload('Plan');
-    }
+      if (routeNames[index] !== name) navigation.preload(name);
+    });
 
     // With inline requires, reading an import evaluates its module.
-    const tasks = [preloadPlan, () => BottomSheet, () => useForm, () => zodResolver];
+    const tasks = [...preloadTasks, () => useForm, () => zodResolver];
     let handle = requestIdleCallback(runNextTask);
     function runNextTask() {
       tasks.shift()?.();

@@ -12,19 +12,22 @@ const VIEWPORTS = [
   { width: 320, height: 693 },
 ];
 
-const VARIANTS = VIEWPORTS.flatMap((viewport) =>
-  LOCALES.flatMap((language) =>
-    (['dark', 'light'] as const).map((theme) => ({ viewport, language, theme })),
+const VARIANTS = [
+  ...VIEWPORTS.flatMap((viewport) =>
+    LOCALES.flatMap((language) =>
+      (['dark', 'light'] as const).map((theme) => ({ viewport, language, theme, fontScale: 1 })),
+    ),
   ),
-);
+  { viewport: VIEWPORTS[0], language: 'de', theme: 'light', fontScale: 1.5 } as const,
+];
 
 async function captureScene(
   browser: Browser,
   scene: Scene,
-  { viewport, language, theme }: (typeof VARIANTS)[number],
+  { viewport, ...options }: (typeof VARIANTS)[number],
 ) {
-  const page = await browser.newPage({ viewport, colorScheme: theme });
-  await test.step(scene.name, () => openScene(page, scene, { language, theme }));
+  const page = await browser.newPage({ viewport, colorScheme: options.theme });
+  await test.step(scene.name, () => openScene(page, scene, options));
   const image = await page.screenshot();
   await page.close();
   return `<div>${scene.name}<img style="display:block;border-radius:32px" src="data:image/png;base64,${image.toString('base64')}"></div>`;
@@ -32,7 +35,8 @@ async function captureScene(
 
 for (const variant of VARIANTS) {
   chunk(ALL_SCENES, SCENES_PER_SHEET).forEach((scenes, index) => {
-    const name = `${variant.language}-${variant.theme}-${variant.viewport.width}/${String(index + 1).padStart(2, '0')}`;
+    const suffix = variant.fontScale > 1 ? '-large-text' : '';
+    const name = `${variant.language}-${variant.theme}-${variant.viewport.width}${suffix}/${String(index + 1).padStart(2, '0')}`;
     test(name, async ({ browser, page }) => {
       const figures: string[] = [];
       for (const scene of scenes) figures.push(await captureScene(browser, scene, variant));

@@ -1,7 +1,8 @@
 import type { Database } from '@Database/database';
+import { createRangeQuery } from '@Database/queries';
 import { invalidateTable } from '@Database/readCache';
 import { autopilotRuns } from '@Database/schema';
-import { createRangeQuery, createUpsert } from '@Database/statements';
+import { createUpsert } from '@Database/statements';
 import { isNotNull } from 'drizzle-orm';
 
 export const autopilotRunRepository = {

@@ -1,19 +1,18 @@
 import type { Database } from '@Database/database';
+import { createCachedQuery, createRangeQuery } from '@Database/queries';
 import { blocks, tasks } from '@Database/schema';
-import {
-  createCachedQuery,
-  createDelete,
-  createRangeQuery,
-  createUpsert,
-} from '@Database/statements';
+import { createDelete, createUpsert } from '@Database/statements';
 import { eq, inArray, isNull, sql } from 'drizzle-orm';
 
-const listTaskBlocks = createCachedQuery(blocks, (database) =>
-  database
-    .select()
-    .from(blocks)
-    .where(eq(blocks.taskId, sql.placeholder('taskId')))
-    .orderBy(blocks.start),
+const listTaskBlocks = createCachedQuery(
+  blocks,
+  (database) =>
+    database
+      .select()
+      .from(blocks)
+      .where(eq(blocks.taskId, sql.placeholder('taskId')))
+      .orderBy(blocks.start),
+  { isLookup: true },
 );
 
 export const blockRepository = {

@@ -1,5 +1,6 @@
+import { createFindQuery, createRangeQuery } from '@Database/queries';
 import { checkIns } from '@Database/schema';
-import { createFindQuery, createRangeQuery, createUpsert } from '@Database/statements';
+import { createUpsert } from '@Database/statements';
 
 export const checkInRepository = {
   findByDate: createFindQuery(checkIns, checkIns.date),

@@ -1,6 +1,7 @@
 import type { Database } from '@Database/database';
+import { createRangeQuery } from '@Database/queries';
 import { dailyScores } from '@Database/schema';
-import { createDelete, createRangeQuery, createUpsert } from '@Database/statements';
+import { createDelete, createUpsert } from '@Database/statements';
 import { min } from 'drizzle-orm';
 
 export const dailyScoreRepository = {

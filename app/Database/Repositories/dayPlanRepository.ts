@@ -1,10 +1,6 @@
+import { createFindQuery, createRangeQuery } from '@Database/queries';
 import { dayPlans } from '@Database/schema';
-import {
-  createDelete,
-  createFindQuery,
-  createRangeQuery,
-  createUpsert,
-} from '@Database/statements';
+import { createDelete, createUpsert } from '@Database/statements';
 
 export const dayPlanRepository = {
   findByDate: createFindQuery(dayPlans, dayPlans.date),

@@ -1,6 +1,7 @@
 import type { Database } from '@Database/database';
+import { createFindQuery } from '@Database/queries';
 import { entitlement } from '@Database/schema';
-import { createFindQuery, createUpsert } from '@Database/statements';
+import { createUpsert } from '@Database/statements';
 
 const findById = createFindQuery(entitlement, entitlement.id);
 

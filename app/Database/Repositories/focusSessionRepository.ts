@@ -1,5 +1,6 @@
+import { createRangeQuery } from '@Database/queries';
 import { focusSessions } from '@Database/schema';
-import { createRangeQuery, createUpsert } from '@Database/statements';
+import { createUpsert } from '@Database/statements';
 
 export const focusSessionRepository = {
   listInRange: createRangeQuery(focusSessions, focusSessions.start),

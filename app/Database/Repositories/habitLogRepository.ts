@@ -1,6 +1,7 @@
 import type { Database } from '@Database/database';
+import { createCachedQuery, createRangeQuery } from '@Database/queries';
 import { habitLogs } from '@Database/schema';
-import { createCachedQuery, createRangeQuery, createUpsert } from '@Database/statements';
+import { createUpsert } from '@Database/statements';
 import type { LocalDate } from '@Domain/Time/localDate';
 import { and, desc, eq, gte, lt, max, sql } from 'drizzle-orm';
 

@@ -1,5 +1,6 @@
+import { createFindQuery, createListQuery } from '@Database/queries';
 import { habits } from '@Database/schema';
-import { createDelete, createFindQuery, createListQuery, createUpsert } from '@Database/statements';
+import { createDelete, createUpsert } from '@Database/statements';
 
 export const habitRepository = {
   listAll: createListQuery(habits, habits.createdAt),

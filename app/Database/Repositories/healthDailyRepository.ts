@@ -1,10 +1,6 @@
+import { createFindQuery, createRangeQuery } from '@Database/queries';
 import { healthDaily } from '@Database/schema';
-import {
-  createDelete,
-  createFindQuery,
-  createRangeQuery,
-  createUpsert,
-} from '@Database/statements';
+import { createDelete, createUpsert } from '@Database/statements';
 
 export const healthDailyRepository = {
   findByDate: createFindQuery(healthDaily, healthDaily.date),

@@ -1,6 +1,7 @@
 import type { Database } from '@Database/database';
+import { createRangeQuery } from '@Database/queries';
 import { intakeLogs } from '@Database/schema';
-import { createDelete, createRangeQuery, createUpsert } from '@Database/statements';
+import { createDelete, createUpsert } from '@Database/statements';
 import type { DateRange } from '@Domain/Time/localDate';
 import { between, sql } from 'drizzle-orm';
 

@@ -1,5 +1,6 @@
+import { createRangeQuery } from '@Database/queries';
 import { moodLogs } from '@Database/schema';
-import { createDelete, createRangeQuery, createUpsert } from '@Database/statements';
+import { createDelete, createUpsert } from '@Database/statements';
 
 export const moodLogRepository = {
   listInRange: createRangeQuery(moodLogs, moodLogs.ts),

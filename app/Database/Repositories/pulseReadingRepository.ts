@@ -1,6 +1,7 @@
 import type { Database } from '@Database/database';
+import { createCachedQuery } from '@Database/queries';
 import { pulseReadings } from '@Database/schema';
-import { createCachedQuery, createDelete, createUpsert } from '@Database/statements';
+import { createDelete, createUpsert } from '@Database/statements';
 import { desc, sql } from 'drizzle-orm';
 
 const listLatestReadings = createCachedQuery(pulseReadings, (database) =>

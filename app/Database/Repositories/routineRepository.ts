@@ -1,5 +1,6 @@
+import { createFindQuery, createListQuery } from '@Database/queries';
 import { routines } from '@Database/schema';
-import { createDelete, createFindQuery, createListQuery, createUpsert } from '@Database/statements';
+import { createDelete, createUpsert } from '@Database/statements';
 
 export const routineRepository = {
   listAll: createListQuery(routines, routines.id),

@@ -1,11 +1,7 @@
 import type { Database } from '@Database/database';
+import { createCachedQuery, createFindQuery } from '@Database/queries';
 import { tasks } from '@Database/schema';
-import {
-  createCachedQuery,
-  createDelete,
-  createFindQuery,
-  createUpsert,
-} from '@Database/statements';
+import { createDelete, createUpsert } from '@Database/statements';
 import { count, desc, isNotNull, isNull, sql } from 'drizzle-orm';
 
 const readOpenCount = createCachedQuery(tasks, (database) =>

@@ -1,5 +1,6 @@
+import { createListQuery } from '@Database/queries';
 import { visionCards } from '@Database/schema';
-import { createDelete, createListQuery, createUpsert } from '@Database/statements';
+import { createDelete, createUpsert } from '@Database/statements';
 
 export const visionCardRepository = {
   listAll: createListQuery(visionCards, visionCards.order),

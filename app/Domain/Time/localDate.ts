@@ -1,8 +1,8 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { groupBy } from 'es-toolkit';
+import { groupBy, memoize, range } from 'es-toolkit';
+
+import { DAY_MS } from './units';
 
 /** A calendar date as `YYYY-MM-DD`. String comparison orders these chronologically. */
 export type LocalDate = string;
@@ -24,24 +24,30 @@ export function toLocalDate(value: Date): LocalDate {
   return formatISO(value, { representation: 'date' });
 }
 
+// Every query walks the same few dates, so each is converted once.
+const toEpochDay = memoize((date: LocalDate) => Date.parse(date) / DAY_MS);
+const fromEpochDay = memoize((epochDay: number): LocalDate =>
+  new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+);
+
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(parseLocalDate(date), dayCount));
+  return fromEpochDay(toEpochDay(date) + dayCount);
 }
 
 /** Returns a negative count when `toDate` precedes `fromDate`. */
 export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number {
-  return differenceInCalendarDays(parseLocalDate(toDate), parseLocalDate(fromDate));
+  return toEpochDay(toDate) - toEpochDay(fromDate);
 }
 
 /** Returns 0 for Sunday through 6 for Saturday. */
-export function getWeekday(date: LocalDate): number {
-  return parseLocalDate(date).getDay();
-}
+export const getWeekday: (date: LocalDate) => number = memoize((date: LocalDate) =>
+  parseLocalDate(date).getDay(),
+);
 
 export function listDates({ firstDate, lastDate }: DateRange): LocalDate[] {
-  const firstDay = parseLocalDate(firstDate);
-  const length = countDaysBetween(firstDate, lastDate) + 1;
-  return Array.from({ length }, (_, index) => toLocalDate(addDays(firstDay, index)));
+  return range(toEpochDay(firstDate), toEpochDay(lastDate) + 1).map((epochDay) =>
+    fromEpochDay(epochDay),
+  );
 }
 
 /** Returns the range of `dayCount` dates that ends on `lastDate`. */

@@ -17,7 +17,7 @@ import {
   listScoreSeries,
 } from '@UseCases/Insights/readSeries';
 import { readFeatureAccess } from '@UseCases/Premium/entitlementCache';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { CorrelationCard } from './Components/CorrelationCard';
 
@@ -59,6 +59,7 @@ export function AnalyticsScreen() {
   const { hasDeepAnalytics } = useQuery(readFeatureAccess);
   const [selectedView, setSelectedView] = useState<AnalyticsView>('week');
   const view = hasDeepAnalytics ? selectedView : 'week';
+  const shownView = useDeferredValue(view);
   const isLocked = (candidate: AnalyticsView) => candidate !== 'week' && !hasDeepAnalytics;
   return (
     <Screen title={t('analytics.title')}>
@@ -77,12 +78,12 @@ export function AnalyticsScreen() {
             : setSelectedView(value)
         }
       />
-      {view === 'correlations' ? (
+      {shownView === 'correlations' ? (
         <Correlations />
       ) : (
         <ScoreCharts
-          key={view}
-          dayCount={view === 'week' ? FREE_ANALYTICS_DAY_COUNT : DEEP_ANALYTICS_DAY_COUNT}
+          key={shownView}
+          dayCount={shownView === 'week' ? FREE_ANALYTICS_DAY_COUNT : DEEP_ANALYTICS_DAY_COUNT}
         />
       )}
       <UpgradePrompt name="analytics" />

@@ -3,7 +3,7 @@ import { ProgressBar } from '@Components/Charts/ProgressBar';
 import { SeriesCard } from '@Components/Charts/SeriesCard';
 import { Disclaimer } from '@Components/Disclaimer';
 import { Notice } from '@Components/Notice';
-import { Screen } from '@Components/Screen';
+import { ScreenBody, ScreenFrame } from '@Components/Screen';
 import { Row } from '@Components/Stack';
 import { StatTile } from '@Components/StatTile';
 import { Caption, Text } from '@Components/Text';
@@ -37,13 +37,13 @@ const VERDICT_CATEGORIES: Record<PeriodComparison['verdict'] | 'running' | 'canc
     lower: { icon: 'trending-down', tone: 'orange' },
   };
 
-export function ExperimentScreen({ route }: ScreenRouteProps<'Experiment'>) {
+function ExperimentBody({ experimentId }: { experimentId: string }) {
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useNavigation();
   const runAction = useRunAction();
   const showUndoToast = useShowUndoToast();
-  const result = useQuery(readExperimentResult, route.params.experimentId);
+  const result = useQuery(readExperimentResult, experimentId);
   if (result === null) return null;
   const { experiment, dayNumber, series, comparison } = result;
   const { metric, status } = experiment;
@@ -60,7 +60,7 @@ export function ExperimentScreen({ route }: ScreenRouteProps<'Experiment'>) {
   }
 
   return (
-    <Screen title={t('experiments.one')}>
+    <ScreenBody>
       <View>
         <Caption>{describeExperimentProgress(t, formatter, result)}</Caption>
         <Text preset="title">{experiment.change}</Text>
@@ -103,6 +103,15 @@ export function ExperimentScreen({ route }: ScreenRouteProps<'Experiment'>) {
         label={t(isRunning ? 'experiments.cancel' : 'common.delete')}
         onPress={() => runAction(endExperiment)}
       />
-    </Screen>
+    </ScreenBody>
+  );
+}
+
+export function ExperimentScreen({ route }: ScreenRouteProps<'Experiment'>) {
+  const t = useTranslate();
+  return (
+    <ScreenFrame title={t('experiments.one')}>
+      <ExperimentBody experimentId={route.params.experimentId} />
+    </ScreenFrame>
   );
 }

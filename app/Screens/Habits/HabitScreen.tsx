@@ -1,7 +1,7 @@
 import { Button, IconButton } from '@Components/Button';
 import { Card, ListCard } from '@Components/Card';
 import { Notice } from '@Components/Notice';
-import { Screen } from '@Components/Screen';
+import { ScreenBody, ScreenFrame } from '@Components/Screen';
 import { ChoiceSheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
 import { StatTile } from '@Components/StatTile';
@@ -18,7 +18,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ScreenRouteProps } from '@Routes/routeParams';
 import type { AppContext } from '@UseCases/context';
 import { deleteHabit, setHabitArchived } from '@UseCases/Habits/editHabits';
-import { canActivateHabit } from '@UseCases/Habits/habitAccess';
+import { canActivateHabit, findEditableHabit } from '@UseCases/Habits/habitAccess';
 import { readHabitHistory } from '@UseCases/Habits/readHabits';
 import { StyleSheet, View } from 'react-native';
 
@@ -95,27 +95,15 @@ function HabitActions({
   );
 }
 
-export function HabitScreen({ route }: ScreenRouteProps<'Habit'>) {
+function HabitBody({ habitId }: { habitId: string }) {
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useNavigation();
-  const openSheet = useOpenSheet();
-  const history = useQuery(readHabitHistory, route.params.habitId);
+  const history = useQuery(readHabitHistory, habitId);
   if (history === null) return null;
   const { habit, isEditable, streak, bestStreak, completionPercent, days } = history;
   return (
-    <Screen
-      title={t('habits.one')}
-      headerAction={
-        isEditable && (
-          <IconButton
-            icon="create-outline"
-            label={t('common.edit')}
-            onPress={() => openSheet(<HabitSheet habit={habit} />)}
-          />
-        )
-      }
-    >
+    <ScreenBody>
       <View>
         <Text preset="title">{habit.name}</Text>
         <Caption>
@@ -157,7 +145,30 @@ export function HabitScreen({ route }: ScreenRouteProps<'Habit'>) {
         <HistoryGrid days={days} />
       </Card>
       <HabitActions habit={habit} today={days[days.length - 1]} isEditable={isEditable} />
-    </Screen>
+    </ScreenBody>
+  );
+}
+
+export function HabitScreen({ route }: ScreenRouteProps<'Habit'>) {
+  const t = useTranslate();
+  const openSheet = useOpenSheet();
+  const { habitId } = route.params;
+  const editableHabit = useQuery(findEditableHabit, habitId);
+  return (
+    <ScreenFrame
+      title={t('habits.one')}
+      headerAction={
+        editableHabit && (
+          <IconButton
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() => openSheet(<HabitSheet habit={editableHabit} />)}
+          />
+        )
+      }
+    >
+      <HabitBody habitId={habitId} />
+    </ScreenFrame>
   );
 }
 

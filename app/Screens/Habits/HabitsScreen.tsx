@@ -1,9 +1,9 @@
-import { IconButton } from '@Components/Button';
+import { type Action, IconButton } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { calculateProgress, ProgressBar } from '@Components/Charts/ProgressBar';
 import { commonStyles } from '@Components/commonStyles';
 import { EmptyState } from '@Components/EmptyState';
-import { Screen, useBottomClearance } from '@Components/Screen';
+import { ScreenFrame, useBottomClearance } from '@Components/Screen';
 import { Text } from '@Components/Text';
 import { UpgradePrompt } from '@Components/UpgradePrompt';
 import { CATEGORIES } from '@Constants/categories';
@@ -11,26 +11,18 @@ import { useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { useQuery } from '@Hooks/useQuery';
 import { useNavigation } from '@react-navigation/native';
 import { canActivateHabit } from '@UseCases/Habits/habitAccess';
-import { listHabitViews, readTodayHabitProgress } from '@UseCases/Habits/readHabits';
+import { countHabits, listHabitViews, readTodayHabitProgress } from '@UseCases/Habits/readHabits';
 import { sortBy } from 'es-toolkit';
 import { FlatList } from 'react-native';
 
 import { HabitCard } from './Components/HabitCard';
 import { HabitSheet } from './HabitSheet';
 
-export function HabitsScreen() {
+function HabitList({ canAdd, addAction }: { canAdd: boolean; addAction: Action }) {
   const t = useTranslate();
-  const navigation = useNavigation();
-  const openSheet = useOpenSheet();
   const views = useQuery(listHabitViews);
   const progress = useQuery(readTodayHabitProgress);
-  const canAdd = useQuery(canActivateHabit);
   const bottomClearance = useBottomClearance();
-  const addAction = {
-    label: t('habits.add'),
-    onPress: () =>
-      canAdd ? openSheet(<HabitSheet />) : navigation.navigate('Paywall', { source: 'habits' }),
-  };
   const progressCard = (
     <Card gap={8}>
       <Text preset="headline">{t('habits.todayProgress', { ...progress })}</Text>
@@ -41,30 +33,45 @@ export function HabitsScreen() {
     </Card>
   );
   return (
-    <Screen
-      hasOwnScroll
+    <FlatList
+      data={sortBy(views, [({ habit }) => habit.archived])}
+      keyExtractor={({ habit }) => habit.id}
+      renderItem={({ item }) => <HabitCard view={item} />}
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
+      windowSize={3}
+      contentContainerStyle={[commonStyles.scrollContent, { paddingBottom: bottomClearance }]}
+      ListHeaderComponent={progress.dueCount > 0 ? progressCard : null}
+      ListFooterComponent={canAdd ? null : <UpgradePrompt name="habits" />}
+      ListEmptyComponent={
+        <EmptyState
+          category={CATEGORIES.habits}
+          title={t('habits.emptyTitle')}
+          message={t('habits.emptyMessage')}
+          action={addAction}
+        />
+      }
+    />
+  );
+}
+
+export function HabitsScreen() {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const habitCount = useQuery(countHabits);
+  const canAdd = useQuery(canActivateHabit);
+  const addAction = {
+    label: t('habits.add'),
+    onPress: () =>
+      canAdd ? openSheet(<HabitSheet />) : navigation.navigate('Paywall', { source: 'habits' }),
+  };
+  return (
+    <ScreenFrame
       title={t('habits.title')}
-      headerAction={views.length > 0 && <IconButton icon="add" {...addAction} />}
+      headerAction={habitCount > 0 && <IconButton icon="add" {...addAction} />}
     >
-      <FlatList
-        data={sortBy(views, [({ habit }) => habit.archived])}
-        keyExtractor={({ habit }) => habit.id}
-        renderItem={({ item }) => <HabitCard view={item} />}
-        initialNumToRender={6}
-        maxToRenderPerBatch={3}
-        windowSize={3}
-        contentContainerStyle={[commonStyles.scrollContent, { paddingBottom: bottomClearance }]}
-        ListHeaderComponent={progress.dueCount > 0 ? progressCard : null}
-        ListFooterComponent={canAdd ? null : <UpgradePrompt name="habits" />}
-        ListEmptyComponent={
-          <EmptyState
-            category={CATEGORIES.habits}
-            title={t('habits.emptyTitle')}
-            message={t('habits.emptyMessage')}
-            action={addAction}
-          />
-        }
-      />
-    </Screen>
+      <HabitList canAdd={canAdd} addAction={addAction} />
+    </ScreenFrame>
   );
 }

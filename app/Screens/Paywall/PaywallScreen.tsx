@@ -4,7 +4,7 @@ import { Introduction } from '@Components/EmptyState';
 import { GradientCard } from '@Components/GradientCard';
 import { IconBadge } from '@Components/Icon';
 import { Notice } from '@Components/Notice';
-import { Screen } from '@Components/Screen';
+import { ScreenBody, ScreenFrame } from '@Components/Screen';
 import { LoadingState } from '@Components/Spinner';
 import { Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
@@ -84,11 +84,7 @@ function PremiumStatus({ entitlement, isNew }: { entitlement: Entitlement; isNew
     expiresAt && t('paywall.until', { time: formatDateTime(Date.parse(expiresAt)) }),
   ]).join('\n');
   return (
-    <Screen
-      isImmediate
-      title={t('paywall.title')}
-      footer={<Button label={t('common.continue')} onPress={leaveScreen} />}
-    >
+    <ScreenBody footer={<Button label={t('common.continue')} onPress={leaveScreen} />}>
       <Introduction
         category={CATEGORIES.premium}
         title={t(isNew ? 'paywall.welcome' : 'paywall.already')}
@@ -96,7 +92,7 @@ function PremiumStatus({ entitlement, isNew }: { entitlement: Entitlement; isNew
       />
       <Benefits />
       {kind !== 'lifetime' && <ManageButton />}
-    </Screen>
+    </ScreenBody>
   );
 }
 
@@ -120,9 +116,7 @@ function Offer({ source }: { source: PromptName }) {
   }
 
   return (
-    <Screen
-      isImmediate
-      title={t('paywall.title')}
+    <ScreenBody
       footer={
         (product || outcome) && (
           <>
@@ -173,17 +167,22 @@ function Offer({ source }: { source: PromptName }) {
       <Caption preset="small">{t('paywall.terms')}</Caption>
       <Caption preset="small">{t('about.privacy')}</Caption>
       <ManageButton />
-    </Screen>
+    </ScreenBody>
   );
 }
 
 export function PaywallScreen({ route }: ScreenRouteProps<'Paywall'>) {
+  const t = useTranslate();
   const entitlement = useQuery(readEntitlement);
   const { isPremium } = useQuery(readFeatureAccess);
   const [wasPremium] = useState(isPremium);
-  return isPremium && entitlement ? (
-    <PremiumStatus entitlement={entitlement} isNew={!wasPremium} />
-  ) : (
-    <Offer source={route.params?.source ?? 'premium'} />
+  return (
+    <ScreenFrame title={t('paywall.title')}>
+      {isPremium && entitlement ? (
+        <PremiumStatus entitlement={entitlement} isNew={!wasPremium} />
+      ) : (
+        <Offer source={route.params?.source ?? 'premium'} />
+      )}
+    </ScreenFrame>
   );
 }

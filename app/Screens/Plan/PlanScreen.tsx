@@ -4,6 +4,7 @@ import { DeferredMount } from '@Components/DeferredMount';
 import { Screen } from '@Components/Screen';
 import { TabHeader } from '@Components/TabHeader';
 import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
+import type { LocalDate } from '@Domain/Time/localDate';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useQuery, useToday } from '@Hooks/useQuery';
 import { joinDetails } from '@Locales/joinDetails';
@@ -21,6 +22,28 @@ import { RebuildBar } from './Components/RebuildBar';
 import { useSelectedDate } from './hooks/useSelectedDate';
 import { TimelineView } from './Timeline/TimelineView';
 
+interface DayPlanViewProps {
+  date: LocalDate;
+  /** Lags behind `date` while the timeline of a newly selected date renders. */
+  shownDate: LocalDate;
+  today: LocalDate;
+}
+
+function DayPlanView({ date, shownDate, today }: DayPlanViewProps) {
+  const timeline = useQuery(readTimeline, shownDate);
+  return (
+    <>
+      <RebuildBar timeline={timeline} selectedDate={date} />
+      <View style={commonStyles.fill}>
+        <TimelineView timeline={timeline} today={today} />
+        {timeline.views.length + timeline.busyTimes.length === 0 && (
+          <EmptyDayHint isPast={timeline.isPast} />
+        )}
+      </View>
+    </>
+  );
+}
+
 export function PlanScreen({ route }: ScreenRouteProps<'Plan'>) {
   const t = useTranslate();
   const { formatDate, formatRelativeDate } = useFormatter();
@@ -29,10 +52,8 @@ export function PlanScreen({ route }: ScreenRouteProps<'Plan'>) {
   const isNarrow = useIsNarrow();
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today, route.params);
-  const timeline = useQuery(readTimeline, date);
-  const deferredTimeline = useDeferredValue(timeline);
   // Another date replaces every tile, so the header and the date strip change first.
-  const shownTimeline = deferredTimeline.schedule.frame.date === date ? timeline : deferredTimeline;
+  const shownDate = useDeferredValue(date);
   const openTaskCount = useQuery(countOpenTasks);
 
   return (
@@ -61,13 +82,7 @@ export function PlanScreen({ route }: ScreenRouteProps<'Plan'>) {
     >
       <DeferredMount>
         <DateStrip today={today} selectedDate={date} onSelect={selectDate} />
-        <RebuildBar timeline={timeline} />
-        <View style={commonStyles.fill}>
-          <TimelineView timeline={shownTimeline} today={today} />
-          {shownTimeline.views.length + shownTimeline.busyTimes.length === 0 && (
-            <EmptyDayHint isPast={shownTimeline.isPast} />
-          )}
-        </View>
+        <DayPlanView date={date} shownDate={shownDate} today={today} />
       </DeferredMount>
     </Screen>
   );

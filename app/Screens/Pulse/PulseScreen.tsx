@@ -26,7 +26,7 @@ function fetchCameraPermission({ pulseCamera }: AppContext): Promise<PermissionS
 }
 
 type PulseStage =
-  | { name: 'idle' | 'measuring' }
+  | { name: 'opening' | 'idle' | 'measuring' }
   | { name: 'noCamera' | 'interrupted' }
   | { name: 'result'; estimate: PulseEstimate };
 
@@ -35,7 +35,7 @@ export function PulseScreen() {
   const runAction = useRunAction();
   const isFocused = useIsFocused();
   const { data: permission, reloadQuery } = useDeviceQuery(fetchCameraPermission);
-  const [stage, setStage] = useState<PulseStage>({ name: 'idle' });
+  const [stage, setStage] = useState<PulseStage>({ name: 'opening' });
   const resetStage = () => setStage({ name: 'idle' });
   // Another screen on top, such as one opened by a notification, turns the camera off.
   if (!isFocused && stage.name === 'measuring') setStage({ name: 'interrupted' });
@@ -57,7 +57,8 @@ export function PulseScreen() {
   if (stage.name === 'result')
     return <PulseResult estimate={stage.estimate} onRetry={startMeasuring} onClose={resetStage} />;
 
-  const problem = permission === 'denied' ? 'denied' : stage.name;
+  const failure = stage.name === 'noCamera' || stage.name === 'interrupted' ? stage.name : null;
+  const problem = permission === 'denied' ? 'denied' : failure;
   const remedies = {
     denied: {
       label: t('common.openSettings'),
@@ -68,15 +69,15 @@ export function PulseScreen() {
   };
   return (
     <Screen
-      isImmediate
+      isImmediate={stage.name !== 'opening'}
       title={t('pulse.title')}
       footer={
-        problem === 'idle' && (
+        problem === null && (
           <Button variant="red" icon="heart" label={t('pulse.start')} onPress={startMeasuring} />
         )
       }
     >
-      {problem === 'idle' ? (
+      {problem === null ? (
         <Column align="center" justify="center" gap={8} style={commonStyles.grow}>
           <FingerIllustration />
           <Text role="heading" preset="heading" isCentered>

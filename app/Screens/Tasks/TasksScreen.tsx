@@ -1,7 +1,7 @@
 import { Button, IconButton } from '@Components/Button';
 import { commonStyles } from '@Components/commonStyles';
 import { EmptyState } from '@Components/EmptyState';
-import { Screen, useBottomClearance } from '@Components/Screen';
+import { ScreenBody, ScreenFrame, useBottomClearance } from '@Components/Screen';
 import { Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
 import { GAP } from '@Constants/layout';
@@ -15,25 +15,16 @@ import { RapidEntry } from './Components/RapidEntry';
 import { TaskRow } from './Components/TaskRow';
 import { TaskSheet } from './TaskSheet';
 
-export function TasksScreen() {
+function TasksBody() {
   const t = useTranslate();
-  const openSheet = useOpenSheet();
   const { rebuildPlan } = usePlanActions();
   const today = useToday();
   const sections = useQuery(readTaskGroups);
   const bottomClearance = useBottomClearance();
   const hasOpenTasks = sections.some(({ group }) => group !== 'completed');
   return (
-    <Screen
+    <ScreenBody
       hasOwnScroll
-      title={t('tasks.title')}
-      headerAction={
-        <IconButton
-          icon="create-outline"
-          label={t('tasks.new')}
-          onPress={() => openSheet(<TaskSheet />)}
-        />
-      }
       footer={
         hasOpenTasks && (
           <Button icon="sync" label={t('tasks.planDay')} onPress={() => rebuildPlan(today)} />
@@ -69,7 +60,26 @@ export function TasksScreen() {
           />
         }
       />
-    </Screen>
+    </ScreenBody>
+  );
+}
+
+export function TasksScreen() {
+  const t = useTranslate();
+  const openSheet = useOpenSheet();
+  return (
+    <ScreenFrame
+      title={t('tasks.title')}
+      headerAction={
+        <IconButton
+          icon="create-outline"
+          label={t('tasks.new')}
+          onPress={() => openSheet(<TaskSheet />)}
+        />
+      }
+    >
+      <TasksBody />
+    </ScreenFrame>
   );
 }
 

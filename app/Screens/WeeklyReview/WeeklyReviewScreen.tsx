@@ -2,7 +2,7 @@ import { Button, IconButton } from '@Components/Button';
 import { ListCard } from '@Components/Card';
 import { EmptyState } from '@Components/EmptyState';
 import { ListRow } from '@Components/ListRow';
-import { Screen } from '@Components/Screen';
+import { ScreenBody, ScreenFrame } from '@Components/Screen';
 import { Row } from '@Components/Stack';
 import { Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
@@ -75,7 +75,7 @@ function Highlights({ review }: { review: WeeklyReview }) {
   );
 }
 
-export function WeeklyReviewScreen() {
+function WeeklyReviewBody() {
   const t = useTranslate();
   const navigation = useNavigation();
   const { isBusy, runBusyAction } = useBusyAction();
@@ -86,8 +86,7 @@ export function WeeklyReviewScreen() {
   const { hasData } = review.week;
   const checkInAction = { label: t('home.checkIn'), onPress: () => navigation.navigate('CheckIn') };
   return (
-    <Screen
-      title={t('review.title')}
+    <ScreenBody
       footer={
         hasData && (
           <Button
@@ -137,6 +136,15 @@ export function WeeklyReviewScreen() {
           action={weeksAgo === 0 ? checkInAction : undefined}
         />
       )}
-    </Screen>
+    </ScreenBody>
+  );
+}
+
+export function WeeklyReviewScreen() {
+  const t = useTranslate();
+  return (
+    <ScreenFrame title={t('review.title')}>
+      <WeeklyReviewBody />
+    </ScreenFrame>
   );
 }

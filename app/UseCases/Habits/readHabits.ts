@@ -40,6 +40,10 @@ function readCurrentStreak(
     : getStreakOn(habit, latestLog, today);
 }
 
+export function countHabits({ database }: AppContext): number {
+  return habitRepository.listAll(database).length;
+}
+
 export function readTodayHabitProgress(context: AppContext): HabitProgress {
   const today = getToday(context);
   const logs = habitLogRepository.listInRange(context.database, getSingleDateRange(today));

@@ -10,6 +10,7 @@ import {
 } from '@Domain/Tasks/task';
 import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import { type AppContext, commitChanges } from '@UseCases/context';
+import { commitPlanEdit, revertPlanEdit } from '@UseCases/Plan/planEdit';
 import { listUnplacedTasks } from '@UseCases/Plan/readTimeline';
 import { readFirstPlannableDate, writeRebuiltDay } from '@UseCases/Plan/rebuildDay';
 import { replaceBlocks } from '@UseCases/Plan/writeBlocks';
@@ -57,6 +58,27 @@ function readCarryOverDate(context: AppContext, block: Block): LocalDate {
   );
 }
 
+/** Skips `blocks`, stores `tasks` and rebuilds `rebuiltDates`. Returns what `undoCarryOver` needs. */
+function commitCarryOver(
+  context: AppContext,
+  blocks: Block[],
+  tasks: Task[],
+  rebuiltDates: LocalDate[],
+) {
+  const taskChanges = tasks.map(({ id }) => ({
+    id,
+    previous: taskRepository.findById(context.database, id),
+  }));
+  const edit = commitPlanEdit(context, [...blocks.map(({ date }) => date), ...rebuiltDates], () => {
+    skipBlocks(context, blocks);
+    tasks.forEach((task) => writeTask(context, task));
+    rebuiltDates.forEach((date) => writeRebuiltDay(context, date));
+  });
+  return { edit, taskChanges };
+}
+
+export type CarryOverChange = ReturnType<typeof commitCarryOver>;
+
 /** Lists the dates that `carryOverBlocks` would rebuild, in order. */
 export function listCarryOverDates(context: AppContext, blocks: Block[]): LocalDate[] {
   return uniq(blocks.map((block) => readCarryOverDate(context, block))).sort();
@@ -69,23 +91,31 @@ export function carryOverBlocks(context: AppContext, blocks: Block[]) {
     ...(findTask(context, block) ?? createTask(context, toTaskInput(context, block))),
     earliestDate: readCarryOverDate(context, block),
   }));
-  return commitChanges(context, () => {
-    skipBlocks(context, blocks);
-    tasks.forEach((task) => writeTask(context, task));
-    dates.forEach((date) => writeRebuiltDay(context, date));
-    const unplacedTasks = dates.flatMap((date) =>
-      listUnplacedTasks(context, date).filter(({ task }) =>
-        tasks.some(({ id, earliestDate }) => id === task.id && earliestDate === date),
-      ),
-    );
-    return { dates, unplacedCount: unplacedTasks.length };
-  });
+  const change = commitCarryOver(context, blocks, tasks, dates);
+  const unplacedTasks = dates.flatMap((date) =>
+    listUnplacedTasks(context, date).filter(({ task }) =>
+      tasks.some(({ id, earliestDate }) => id === task.id && earliestDate === date),
+    ),
+  );
+  return { dates, unplacedCount: unplacedTasks.length, change };
 }
 
-export function returnBlocksToTasks(context: AppContext, blocks: Block[]): void {
+export function returnBlocksToTasks(context: AppContext, blocks: Block[]): CarryOverChange {
+  const tasks = blocks
+    .filter(({ taskId }) => taskId === null)
+    .map((block) => createTask(context, toTaskInput(context, block)));
+  return commitCarryOver(context, blocks, tasks, []);
+}
+
+export function undoCarryOver(context: AppContext, { edit, taskChanges }: CarryOverChange): void {
+  const { database } = context;
   commitChanges(context, () => {
-    skipBlocks(context, blocks);
-    for (const block of blocks.filter(({ taskId }) => taskId === null))
-      taskRepository.save(context.database, createTask(context, toTaskInput(context, block)));
+    revertPlanEdit(context, edit);
+    for (const { id, previous } of taskChanges) {
+      const current = taskRepository.findById(database, id);
+      if (previous === null) taskRepository.deleteById(database, id);
+      else if (current)
+        taskRepository.save(database, { ...current, earliestDate: previous.earliestDate });
+    }
   });
 }

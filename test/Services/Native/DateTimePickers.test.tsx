@@ -1,4 +1,5 @@
-import { AppContextProvider, CurrentSheetProvider, OpenSheetProvider } from '@Contexts/contexts';
+import { SheetFrame } from '@Components/SheetFrame';
+import { AppContextProvider, OpenSheetProvider } from '@Contexts/contexts';
 import { PreferencesProvider } from '@Contexts/PreferencesProvider';
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { DateTimePickerProps } from '@Services/DateTimePicker';
@@ -34,9 +35,13 @@ function Providers({ children }: PropsWithChildren) {
     <AppContextProvider value={context}>
       <PreferencesProvider>
         <OpenSheetProvider value={noop}>
-          <CurrentSheetProvider value={{ isClosing: false, closeSheet }}>
-            {children}
-          </CurrentSheetProvider>
+          <SheetFrame
+            id={0}
+            element={<>{children}</>}
+            isClosing={false}
+            isTopmost
+            onClose={closeSheet}
+          />
         </OpenSheetProvider>
       </PreferencesProvider>
     </AppContextProvider>

@@ -11,6 +11,7 @@ import { useIsNarrow } from '@Hooks/useContentWidth';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useNavigation } from '@react-navigation/native';
 import type { TodayOverview } from '@UseCases/Scores/readTodayOverview';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BatteryGauge } from './BatteryGauge';
@@ -52,7 +53,8 @@ export function ScoreCard({
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const { openTab } = usePlanActions();
-  const { battery, integrity, focusMin, goals, forecast, nowMin } = overview;
+  const { battery, integrity, focusMin, goals, nowMin } = overview;
+  const forecast = useDeferredValue(overview.forecast);
   const { focusTargetMin } = goals;
   const focusTarget = focusTargetMin > 0 ? ` / ${focusTargetMin}` : '';
   return (

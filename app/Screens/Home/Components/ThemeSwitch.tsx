@@ -4,13 +4,15 @@ import { Row } from '@Components/Stack';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS } from '@Constants/layout';
 import { useTheme, useTranslate } from '@Contexts/contexts';
+import { useIsDarkSelected } from '@Hooks/useIsDarkSelected';
 import { useRunAction } from '@Hooks/useRunAction';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
 import { StyleSheet, View } from 'react-native';
 
 export function ThemeSwitch() {
   const t = useTranslate();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
+  const isDark = useIsDarkSelected();
   const runAction = useRunAction();
   const selectedStyle = { backgroundColor: colors.background };
   return (

@@ -7,6 +7,8 @@ import { Touchable } from '@Components/Touchable';
 import { COMPACT_FONT_SCALE, GAP, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
 import { useFormatter, useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import { isOutsideWorkHours } from '@Domain/Plan/dayPlan';
+import type { LocalDate } from '@Domain/Time/localDate';
+import { useBusyAction } from '@Hooks/useBusyAction';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery } from '@Hooks/useQuery';
@@ -66,7 +68,13 @@ function AlertButton({ label, actionLabel, onPress }: Action & { actionLabel?: s
 }
 
 /** Explains the plan, offers to rebuild it, and points out what needs attention. */
-export function RebuildBar({ timeline }: { timeline: Timeline }) {
+export function RebuildBar({
+  timeline,
+  selectedDate,
+}: {
+  timeline: Timeline;
+  selectedDate: LocalDate;
+}) {
   const t = useTranslate();
   const formatter = useFormatter();
   const openSheet = useOpenSheet();
@@ -75,7 +83,8 @@ export function RebuildBar({ timeline }: { timeline: Timeline }) {
   const { isPast, missedCount, collisionCount } = timeline;
   const { date } = timeline.schedule.frame;
   const unplacedTasks = useQuery(listUnplacedTasks, date);
-  const rebuildDate = () => rebuildPlan(date);
+  const { isBusy, runBusyAction } = useBusyAction();
+  const rebuildDate = () => runBusyAction(() => rebuildPlan(selectedDate));
   return (
     <Column gap={8} style={[commonStyles.inset, styles.bar]}>
       <Row style={styles.summary}>
@@ -91,6 +100,7 @@ export function RebuildBar({ timeline }: { timeline: Timeline }) {
             isSmall
             icon={isNarrow ? undefined : 'sync'}
             label={t('plan.rebuild')}
+            isBusy={isBusy}
             onPress={rebuildDate}
           />
         )}

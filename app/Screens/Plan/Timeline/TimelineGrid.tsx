@@ -12,7 +12,7 @@ import { useQuery } from '@Hooks/useQuery';
 import { type EnergyForecast, readEnergyForecast } from '@UseCases/Energy/readEnergyForecast';
 import { area, curveMonotoneY } from 'd3-shape';
 import { range } from 'es-toolkit';
-import { useId } from 'react';
+import { useDeferredValue, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
 
@@ -98,6 +98,7 @@ export function TimelineGrid({ date, scale, nowMin }: TimelineGridProps) {
   const { tones } = useTheme();
   const formatter = useFormatter();
   const forecast = useQuery(readEnergyForecast, date);
+  const ribbonScale = useDeferredValue(scale);
   const bounds = getScaleBounds(scale);
   const isNowVisible = nowMin !== null && containsPoint(bounds, nowMin);
   const nowOffset = isNowVisible ? toOffset(scale, nowMin) : -Infinity;
@@ -121,7 +122,7 @@ export function TimelineGrid({ date, scale, nowMin }: TimelineGridProps) {
         style={styles.ribbon}
       >
         <Svg width={BLOCKS_LEFT} height={toOffset(scale, bounds.end)}>
-          <EnergyRibbon forecast={forecast} scale={scale} />
+          <EnergyRibbon forecast={forecast} scale={ribbonScale} />
         </Svg>
       </View>
       {isNowVisible && (

@@ -1,17 +1,12 @@
-import { LONG_PRESS_MS } from '@Constants/layout';
-import { useAppContext } from '@Contexts/contexts';
 import { getMinuteInterval } from '@Domain/Plan/block';
 import { toBlockTimes } from '@Domain/Plan/blockInput';
 import { placeBlock } from '@Domain/Plan/placeBlock';
 import type { Interval } from '@Domain/Time/interval';
-import { type EdgeScrollOptions, useEdgeScroll } from '@Hooks/useEdgeScroll';
+import type { EdgeScrollOptions } from '@Hooks/useEdgeScroll';
+import { useLongPressDrag } from '@Hooks/useLongPressDrag';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
 import type { Timeline } from '@UseCases/Plan/readTimeline';
 import { isEqual } from 'es-toolkit';
-import { useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { type BlockDrag, continueDrag, type DragTarget, startDrag } from './dragGeometry';
 import type { TimelineScale } from './timelineScale';
@@ -42,69 +37,25 @@ function previewDrop({ views, schedule }: Timeline, target: DragTarget | null) {
 
 /** One gesture serves every block. It runs on the UI thread and reports each new snapped time. */
 export function useBlockDrag({ timeline, scale, onDrop, ...scrollOptions }: BlockDragOptions) {
-  const { device } = useAppContext();
-  const drag = useSharedValue<BlockDrag | null>(null);
-  const [target, setTarget] = useState<DragTarget | null>(null);
   const targets = timeline.views.map(({ block, interval }) => ({ id: block.id, interval }));
-
-  const handleSnap = (snapped: DragTarget) => {
-    device.playHaptic('selection');
-    setTarget(snapped);
-  };
-
-  const { measureViewport, setScrollActive, startTracking, trackFinger } = useEdgeScroll(
-    scrollOptions,
-    (contentY) => {
+  const { preview, ...dragProps } = useLongPressDrag<BlockDrag>(scrollOptions, {
+    startDrag: (_x, y) => {
       'worklet';
-      const current = drag.get();
-      if (current === null) return;
-      const next = continueDrag(scale, current, contentY);
-      if (next.interval.end === current.interval.end) return;
-      drag.set(next);
-      scheduleOnRN(handleSnap, next);
+      return startDrag(scale, targets, y);
     },
-  );
-
-  const handleLift = (lifted: DragTarget) => {
-    device.playHaptic('impact');
-    setScrollActive(true);
-    setTarget(lifted);
-  };
-
-  const handleRelease = (released: DragTarget, isCompleted: boolean) => {
-    const view = timeline.views.find(({ block }) => block.id === released.id);
-    if (view && isCompleted && !isEqual(view.interval, released.interval))
-      onDrop(view, released.interval);
-    setScrollActive(false);
-    setTarget(null);
-  };
-
-  const gesture = Gesture.Pan()
-    .activateAfterLongPress(LONG_PRESS_MS)
-    .onStart(({ y, absoluteY }) => {
+    continueDrag: (current, _x, y) => {
       'worklet';
-      const started = startDrag(scale, targets, y);
-      if (started === null) return;
-      drag.set(started);
-      startTracking(y, absoluteY);
-      scheduleOnRN(handleLift, started);
-    })
-    .onUpdate(({ absoluteY }) => {
+      const next = continueDrag(scale, current, y);
+      return next.interval.end === current.interval.end ? current : next;
+    },
+    getTargetKey: ({ interval }) => {
       'worklet';
-      trackFinger(absoluteY);
-    })
-    .onFinalize((_, isCompleted) => {
-      'worklet';
-      const released = drag.get();
-      drag.set(null);
-      if (released !== null) scheduleOnRN(handleRelease, released, isCompleted);
-    });
-
-  return {
-    gesture,
-    drag,
-    draggedId: target?.id,
-    measureViewport,
-    ...previewDrop(timeline, target),
-  };
+      return interval.end;
+    },
+    onDrop: ({ id, interval }) => {
+      const view = timeline.views.find(({ block }) => block.id === id);
+      if (view && !isEqual(view.interval, interval)) onDrop(view, interval);
+    },
+  });
+  return { ...dragProps, draggedId: preview?.id, ...previewDrop(timeline, preview) };
 }

@@ -6,7 +6,7 @@ import { SectionHeader } from '@Components/SectionHeader';
 import { ChoiceSheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
 import { Text } from '@Components/Text';
-import { showToast } from '@Components/Toast';
+import type { Toast } from '@Components/Toast';
 import { CATEGORIES } from '@Constants/categories';
 import { useAppContext, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import type { Block } from '@Domain/Plan/block';
@@ -15,14 +15,17 @@ import type { LocalDate } from '@Domain/Time/localDate';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery, useToday } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
+import { useShowUndoToast } from '@Hooks/useShowUndoToast';
 import { getBlockViewTitle } from '@Locales/blockText';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
 import { readTimeline } from '@UseCases/Plan/readTimeline';
 import {
   canCarryOver,
   carryOverBlocks,
+  type CarryOverChange,
   listCarryOverDates,
   returnBlocksToTasks,
+  undoCarryOver,
 } from '@UseCases/Shutdown/carryOver';
 
 import { describeCarryOverDates } from '../describeCarryOverDates';
@@ -34,25 +37,33 @@ export function DayReview({ date }: { date: LocalDate }) {
   const today = useToday();
   const runAction = useRunAction();
   const openSheet = useOpenSheet();
+  const showUndoToast = useShowUndoToast();
   const { changeBlockStatus } = usePlanActions();
   const views = useQuery(readTimeline, date).views.filter(
     ({ block }) => block.habitId !== null || countsAsPlanned(block),
   );
   const unfinishedBlocks = views.map(({ block }) => block).filter(canCarryOver);
 
+  function announceChange(toast: Toast, change: CarryOverChange) {
+    showUndoToast(toast, () => undoCarryOver(context, change));
+  }
+
   function carryOverWork(blocks: Block[]) {
-    const { dates, unplacedCount } = carryOverBlocks(context, blocks);
+    const { dates, unplacedCount, change } = carryOverBlocks(context, blocks);
     const days = describeCarryOverDates(t, dates, today);
-    if (unplacedCount === 0) return showToast({ message: t('shutdown.carriedOver', { days }) });
-    showToast({
-      message: t('shutdown.notCarriedOver', { days, count: unplacedCount }),
-      category: CATEGORIES.warning,
-    });
+    announceChange(
+      unplacedCount === 0
+        ? { message: t('shutdown.carriedOver', { days }) }
+        : {
+            message: t('shutdown.notCarriedOver', { days, count: unplacedCount }),
+            category: CATEGORIES.warning,
+          },
+      change,
+    );
   }
 
   function returnToTasks(blocks: Block[]) {
-    returnBlocksToTasks(context, blocks);
-    showToast({ message: t('shutdown.sentToTasks') });
+    announceChange({ message: t('shutdown.sentToTasks') }, returnBlocksToTasks(context, blocks));
   }
 
   function listDestinations(blocks: Block[]): Action[] {

@@ -1,0 +1,57 @@
+import { CurrentSheetProvider, SheetDismissalProvider, useOpenSheet } from '@Contexts/contexts';
+import { scheduleIdleTask } from '@Hooks/scheduleIdleTask';
+import { useBackButton } from '@Hooks/useBackButton';
+import { type ReactElement, startTransition, useDeferredValue, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { commonStyles } from './commonStyles';
+import { DiscardSheet } from './Sheet';
+import { SheetBackdrop } from './SheetBackdrop';
+import { SheetPanel } from './SheetPanel';
+
+interface SheetFrameProps {
+  id: number;
+  /** Null while the frame waits for the next sheet. */
+  element: ReactElement | null;
+  isClosing: boolean;
+  isTopmost: boolean;
+  onClose: (id: number) => void;
+}
+
+/** The backdrop and the panel of one sheet, and every way of dismissing it. */
+export function SheetFrame({ id, element, isClosing, isTopmost, onClose }: SheetFrameProps) {
+  const openSheet = useOpenSheet();
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const [isPanelPreloaded, setIsPanelPreloaded] = useState(false);
+  const content = useDeferredValue(element);
+  const isOpen = element !== null && !isClosing;
+
+  const closeSheet = () => onClose(id);
+  const requestClose = () =>
+    hasUnsavedChanges ? openSheet(<DiscardSheet onDiscard={closeSheet} />) : closeSheet();
+  useBackButton(requestClose, isOpen);
+  useEffect(() => scheduleIdleTask(() => startTransition(() => setIsPanelPreloaded(true))), []);
+
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!isTopmost}
+      style={[StyleSheet.absoluteFill, !isOpen && commonStyles.inert]}
+    >
+      {element && <SheetBackdrop isClosing={isClosing} onPress={requestClose} />}
+      <CurrentSheetProvider value={{ closeSheet }}>
+        <SheetDismissalProvider value={{ requestClose, setHasUnsavedChanges }}>
+          {(content || isPanelPreloaded) && (
+            <SheetPanel
+              isClosing={isClosing}
+              canDragToClose={!hasUnsavedChanges}
+              onDragToClose={closeSheet}
+            >
+              {content}
+            </SheetPanel>
+          )}
+        </SheetDismissalProvider>
+      </CurrentSheetProvider>
+    </View>
+  );
+}
