@@ -16,6 +16,11 @@ const OUTER_LAYERS = {
   message: 'Domain imports no other layer, React or React Native.',
 };
 
+const STRAY_SPACE = {
+  selector: 'JSXExpressionContainer > Literal[value=" "], JSXText[value=/^ +$/]',
+  message: 'A space between elements is text, which crashes a phone outside Text.',
+};
+
 function restrictImports(...patterns) {
   const paths = [{ name: 'date-fns', message: 'Import each function from its own module.' }];
   return { 'no-restricted-imports': ['error', { paths, patterns }] };
@@ -35,7 +40,11 @@ module.exports = [
   },
   {
     files: ['App.tsx', 'app/**'],
-    rules: { ...restrictImports(DEVELOPMENT_CODE, NATIVE_ADAPTERS), 'no-console': 'error' },
+    rules: {
+      ...restrictImports(DEVELOPMENT_CODE, NATIVE_ADAPTERS),
+      'no-console': 'error',
+      'no-restricted-syntax': ['error', STRAY_SPACE],
+    },
   },
   { files: ['index.ts', 'app/Services/Native/**'], rules: restrictImports(DEVELOPMENT_CODE) },
   { files: ['app/Domain/**'], rules: restrictImports(DEVELOPMENT_CODE, OUTER_LAYERS) },

@@ -111,9 +111,7 @@ export function ScreenFrame({
     >
       <Glow />
       {title === undefined ? header : <BackHeader title={title} action={headerAction} />}
-      <DeferredMount isDeferred={title !== undefined && !isImmediate}>
-        {children}
-      </DeferredMount>{' '}
+      <DeferredMount isDeferred={title !== undefined && !isImmediate}>{children}</DeferredMount>
     </View>
   );
 }

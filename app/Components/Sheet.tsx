@@ -86,7 +86,7 @@ export function Sheet({
           >
             {footer}
           </Column>
-        )}{' '}
+        )}
       </View>
     </BottomSheetView>
   );

@@ -1,6 +1,7 @@
 import { CATEGORIES, type Category } from '@Constants/categories';
 import { GAP, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
 import { useTheme } from '@Contexts/contexts';
+import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useNavigation } from '@react-navigation/native';
 import { startTransition, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-messa
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type Action, Button } from './Button';
+import { type Action, Button, IconButton } from './Button';
 import { commonStyles } from './commonStyles';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -23,15 +24,29 @@ export interface Toast {
   description?: string;
   category?: Category;
   action?: Action;
+  /** Draws the toast in the same frame as the change that it confirms, instead of after it. */
+  isUrgent?: boolean;
 }
 
 export function showToast(toast: Toast): void {
-  // The change that a toast confirms is drawn first.
-  startTransition(() =>
-    showMessage({ ...toast, duration: toast.action ? ACTION_DURATION_MS : DURATION_MS }),
-  );
+  const displayToast = () =>
+    showMessage({ ...toast, duration: toast.action ? ACTION_DURATION_MS : DURATION_MS });
+  if (toast.isUrgent) displayToast();
+  else startTransition(displayToast);
   AccessibilityInfo.announceForAccessibility(
     [toast.message, toast.description].filter(Boolean).join('. '),
+  );
+}
+
+function ToastAction({ label, onPress, isIcon }: Action & { isIcon: boolean }) {
+  function runToastAction() {
+    hideMessage();
+    onPress();
+  }
+  return isIcon ? (
+    <IconButton icon="arrow-undo" color="link" label={label} onPress={runToastAction} />
+  ) : (
+    <Button isSmall variant="text" label={label} onPress={runToastAction} />
   );
 }
 
@@ -41,8 +56,9 @@ function ToastCard({ message: toast }: { message: Toast }) {
   const navigation = useNavigation();
   const hasBackButton = useSyncExternalStore(
     (listener) => navigation.addListener('state', listener),
-    navigation.canGoBack,
+    () => (navigation.getState()?.index ?? 0) > 0,
   );
+  const isNarrow = useIsNarrow();
   const { message, description, action, category = CATEGORIES.success } = toast;
   return (
     <Row
@@ -66,17 +82,7 @@ function ToastCard({ message: toast }: { message: Toast }) {
           {description && <Caption>{description}</Caption>}
         </View>
       </Touchable>
-      {action && (
-        <Button
-          isSmall
-          variant="text"
-          label={action.label}
-          onPress={() => {
-            hideMessage();
-            action.onPress();
-          }}
-        />
-      )}
+      {action && <ToastAction {...action} isIcon={isNarrow && hasBackButton} />}
     </Row>
   );
 }

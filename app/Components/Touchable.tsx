@@ -8,15 +8,21 @@ import {
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Defaults to `disabled`. */
+  isDimmed?: boolean;
 }
 
 /** A button that shows when it is pressed or disabled. */
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({ style, isDimmed, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [pressed && styles.pressed, style, props.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        pressed && styles.pressed,
+        style,
+        (isDimmed ?? props.disabled) && styles.disabled,
+      ]}
     />
   );
 }

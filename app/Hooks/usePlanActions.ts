@@ -20,6 +20,8 @@ import { useShowUndoToast } from './useShowUndoToast';
 interface RebuildPlanOptions extends RebuildOptions {
   /** Replaces the toast of a rebuild that changes no block. */
   unchangedMessage?: string;
+  /** Set when Plan already shows the requested date. */
+  isDateShown?: boolean;
 }
 
 /** The plan actions that several screens offer. */
@@ -46,18 +48,20 @@ export function usePlanActions() {
     /** Rebuilds `requestedDate` and shows the result. */
     rebuildPlan: (
       requestedDate: LocalDate,
-      { unchangedMessage, ...options }: RebuildPlanOptions = {},
+      { unchangedMessage, isDateShown, ...options }: RebuildPlanOptions = {},
     ) =>
       runAction((context) => {
         const { date, edit } = rebuildDay(context, requestedDate, options);
-        if (date !== requestedDate) announceEdit(t('plan.toasts.plannedTomorrow'), edit);
+        const announceRebuild = (message: string) =>
+          showUndoToast({ message, isUrgent: true }, () => undoPlanEdit(context, edit));
+        if (date !== requestedDate) announceRebuild(t('plan.toasts.plannedTomorrow'));
         else if (isEqual(edit.before.blocks, edit.after.blocks))
           showToast({
             message: unchangedMessage ?? t(`plan.toasts.${explainUnchangedPlan(context, date)}`),
             category: CATEGORIES.information,
           });
-        else announceEdit(t('plan.toasts.rebuilt'), edit);
-        openTab('Plan', { date });
+        else announceRebuild(t('plan.toasts.rebuilt'));
+        if (!isDateShown || date !== requestedDate) openTab('Plan', { date });
       }),
 
     changeBlockStatus: (block: Block, status: BlockStatus) =>

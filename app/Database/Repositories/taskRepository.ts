@@ -8,6 +8,15 @@ const readOpenCount = createCachedQuery(tasks, (database) =>
   database.select({ rowCount: count() }).from(tasks).where(isNull(tasks.completedAt)),
 );
 
+const listCompleted = createCachedQuery(tasks, (database) =>
+  database
+    .select()
+    .from(tasks)
+    .where(isNotNull(tasks.completedAt))
+    .orderBy(desc(tasks.completedAt))
+    .limit(sql.placeholder('limit')),
+);
+
 export const taskRepository = {
   findById: createFindQuery(tasks, tasks.id),
   save: createUpsert(tasks, tasks.id),
@@ -23,12 +32,5 @@ export const taskRepository = {
 
   countOpen: (database: Database) => readOpenCount(database)[0].rowCount,
 
-  listLatestCompleted: (database: Database, limit: number) =>
-    database
-      .select()
-      .from(tasks)
-      .where(isNotNull(tasks.completedAt))
-      .orderBy(desc(tasks.completedAt))
-      .limit(limit)
-      .all(),
+  listLatestCompleted: (database: Database, limit: number) => listCompleted(database, { limit }),
 };

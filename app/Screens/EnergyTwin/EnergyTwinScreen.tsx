@@ -4,7 +4,7 @@ import { describePeak } from '@Components/Charts/EnergyChart';
 import { Disclaimer } from '@Components/Disclaimer';
 import { SegmentedField } from '@Components/Fields/ChoiceFields';
 import { ListRow } from '@Components/ListRow';
-import { Screen } from '@Components/Screen';
+import { ScreenBody, ScreenFrame } from '@Components/Screen';
 import { Sheet } from '@Components/Sheet';
 import { Caption, Text } from '@Components/Text';
 import { UpgradePrompt } from '@Components/UpgradePrompt';
@@ -74,7 +74,7 @@ function WindowList({ forecast, isToday }: { forecast: EnergyForecast; isToday: 
   );
 }
 
-export function EnergyTwinScreen() {
+function ForecastBody() {
   const t = useTranslate();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
@@ -85,23 +85,8 @@ export function EnergyTwinScreen() {
   const date = shiftDate(today, dayOffset);
   const forecast = useQuery(readEnergyForecast, date);
   const basis = useQuery(readForecastBasis, date);
-  const explanation = (
-    <Sheet title={t('about.modelTitle')}>
-      <Text color="secondary">{t('about.model')}</Text>
-      <Disclaimer />
-    </Sheet>
-  );
   return (
-    <Screen
-      title={t('twin.title')}
-      headerAction={
-        <IconButton
-          icon="information-circle-outline"
-          label={t('about.modelTitle')}
-          onPress={() => openSheet(explanation)}
-        />
-      }
-    >
+    <ScreenBody>
       <SegmentedField
         isLabelHidden
         label={t('block.day')}
@@ -130,6 +115,31 @@ export function EnergyTwinScreen() {
           : t('twin.noRatings')}
       </Caption>
       <Disclaimer />
-    </Screen>
+    </ScreenBody>
+  );
+}
+
+export function EnergyTwinScreen() {
+  const t = useTranslate();
+  const openSheet = useOpenSheet();
+  const explanation = (
+    <Sheet title={t('about.modelTitle')}>
+      <Text color="secondary">{t('about.model')}</Text>
+      <Disclaimer />
+    </Sheet>
+  );
+  return (
+    <ScreenFrame
+      title={t('twin.title')}
+      headerAction={
+        <IconButton
+          icon="information-circle-outline"
+          label={t('about.modelTitle')}
+          onPress={() => openSheet(explanation)}
+        />
+      }
+    >
+      <ForecastBody />
+    </ScreenFrame>
   );
 }

@@ -13,16 +13,21 @@ import { useNavigation } from '@react-navigation/native';
 import { canActivateHabit } from '@UseCases/Habits/habitAccess';
 import { countHabits, listHabitViews, readTodayHabitProgress } from '@UseCases/Habits/readHabits';
 import { sortBy } from 'es-toolkit';
-import { FlatList } from 'react-native';
+import { FlatList, useWindowDimensions } from 'react-native';
 
 import { HabitCard } from './Components/HabitCard';
 import { HabitSheet } from './HabitSheet';
+
+// Estimates that size the first render to the viewport.
+const LIST_TOP = 190;
+const CARD_PITCH = 131;
 
 function HabitList({ canAdd, addAction }: { canAdd: boolean; addAction: Action }) {
   const t = useTranslate();
   const views = useQuery(listHabitViews);
   const progress = useQuery(readTodayHabitProgress);
   const bottomClearance = useBottomClearance();
+  const { height } = useWindowDimensions();
   const progressCard = (
     <Card gap={8}>
       <Text preset="headline">{t('habits.todayProgress', { ...progress })}</Text>
@@ -37,7 +42,7 @@ function HabitList({ canAdd, addAction }: { canAdd: boolean; addAction: Action }
       data={sortBy(views, [({ habit }) => habit.archived])}
       keyExtractor={({ habit }) => habit.id}
       renderItem={({ item }) => <HabitCard view={item} />}
-      initialNumToRender={6}
+      initialNumToRender={Math.ceil((height - LIST_TOP) / CARD_PITCH)}
       maxToRenderPerBatch={3}
       windowSize={3}
       contentContainerStyle={[commonStyles.scrollContent, { paddingBottom: bottomClearance }]}

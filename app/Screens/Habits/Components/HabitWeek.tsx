@@ -7,6 +7,7 @@ import type { IconName } from '@Constants/categories';
 import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import type { Habit } from '@Domain/Habits/habit';
 import type { HabitDay } from '@Domain/Habits/habitDay';
+import { memo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useChangeHabitStatus } from '../hooks/useChangeHabitStatus';
@@ -22,7 +23,12 @@ interface HabitWeekProps {
   isEditable: boolean;
 }
 
-function DayButton({ habit, date, state, isEditable }: Omit<HabitWeekProps, 'days'> & HabitDay) {
+const DayButton = memo(function DayButton({
+  habit,
+  date,
+  state,
+  isEditable,
+}: Omit<HabitWeekProps, 'days'> & HabitDay) {
   const t = useTranslate();
   const { colors, tones } = useTheme();
   const { formatDate } = useFormatter();
@@ -30,13 +36,14 @@ function DayButton({ habit, date, state, isEditable }: Omit<HabitWeekProps, 'day
   const stateStyles: Record<HabitDay['state'], ViewStyle> = {
     done: { backgroundColor: tones.green.fill },
     skipped: { backgroundColor: colors.field },
-    missed: { backgroundColor: colors.field },
+    missed: { borderWidth: 1.5, borderColor: colors.switchTrack },
     due: { borderWidth: 1.5, borderColor: tones.green.text },
-    notDue: { backgroundColor: colors.field, transform: [{ scale: 0.25 }] },
+    notDue: { backgroundColor: colors.switchTrack, transform: [{ scale: 0.18 }] },
   };
   const icon = STATE_ICONS[state];
   return (
     <Touchable
+      isDimmed={false}
       role="checkbox"
       aria-label={`${habit.name}, ${formatDate(date, 'weekday')}, ${t(`habits.states.${state}`)}`}
       aria-checked={state === 'done'}
@@ -47,7 +54,14 @@ function DayButton({ habit, date, state, isEditable }: Omit<HabitWeekProps, 'day
       onLongPress={() => changeStatus(date, 'skipped')}
       style={styles.day}
     >
-      <View style={[styles.circle, commonStyles.centered, stateStyles[state]]}>
+      <View
+        style={[
+          styles.circle,
+          commonStyles.centered,
+          stateStyles[state],
+          !isEditable && styles.dimmed,
+        ]}
+      >
         {icon && <Icon name={icon} size={15} color={state === 'done' ? 'onTone' : 'secondary'} />}
       </View>
       <Caption preset="small" isCompact>
@@ -55,7 +69,7 @@ function DayButton({ habit, date, state, isEditable }: Omit<HabitWeekProps, 'day
       </Caption>
     </Touchable>
   );
-}
+});
 
 /** The last days of a habit. A tap ticks or unticks a day, and a long press skips it. */
 export function HabitWeek({ habit, days, isEditable }: HabitWeekProps) {
@@ -70,5 +84,6 @@ export function HabitWeek({ habit, days, isEditable }: HabitWeekProps) {
 
 const styles = StyleSheet.create({
   day: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: 4 },
+  dimmed: { opacity: 0.5 },
   circle: { width: 28, height: 28, borderRadius: 14 },
 });

@@ -16,9 +16,10 @@ import { containsPoint, getLength } from '@Domain/Time/interval';
 import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { usePlanActions } from '@Hooks/usePlanActions';
+import { useQuery } from '@Hooks/useQuery';
 import { useNavigation } from '@react-navigation/native';
 import { BlockSheet } from '@Screens/Plan/BlockEdit/BlockSheet';
-import { useAppSelector } from '@Store/store';
+import { getActiveSession } from '@UseCases/Focus/controlSession';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
 import type { EventView, NextItem } from '@UseCases/Plan/listNextItems';
 import type { TodayOverview } from '@UseCases/Scores/readTodayOverview';
@@ -129,7 +130,7 @@ function PhaseCard({ date, phase }: Pick<UpNextProps, 'date' | 'phase'>) {
 export function UpNext({ date, nowMin, phase, items }: UpNextProps) {
   const t = useTranslate();
   const { openTab } = usePlanActions();
-  const isFocusing = useAppSelector(({ focus }) => focus.activeSession !== null);
+  const isFocusing = useQuery(getActiveSession) !== null;
   const phaseCard = <PhaseCard date={date} phase={phase} />;
   if (items.length === 0) return phaseCard;
   const workItem = items.find((item) => 'block' in item && isWorkType(item.block.type));

@@ -84,7 +84,7 @@ export function RebuildBar({
   const { date } = timeline.schedule.frame;
   const unplacedTasks = useQuery(listUnplacedTasks, date);
   const { isBusy, runBusyAction } = useBusyAction();
-  const rebuildDate = () => runBusyAction(() => rebuildPlan(selectedDate));
+  const rebuildDate = () => runBusyAction(() => rebuildPlan(selectedDate, { isDateShown: true }));
   return (
     <Column gap={8} style={[commonStyles.inset, styles.bar]}>
       <Row style={styles.summary}>

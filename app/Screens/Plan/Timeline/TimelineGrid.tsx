@@ -12,7 +12,7 @@ import { useQuery } from '@Hooks/useQuery';
 import { type EnergyForecast, readEnergyForecast } from '@UseCases/Energy/readEnergyForecast';
 import { area, curveMonotoneY } from 'd3-shape';
 import { range } from 'es-toolkit';
-import { useDeferredValue, useId } from 'react';
+import { memo, useDeferredValue, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
 
@@ -71,7 +71,15 @@ function EnergyRibbon({ forecast, scale }: { forecast: EnergyForecast; scale: Ti
   );
 }
 
-function HourLine({ minute, top, hasLabel }: { minute: number; top: number; hasLabel: boolean }) {
+const HourLine = memo(function HourLine({
+  minute,
+  top,
+  hasLabel,
+}: {
+  minute: number;
+  top: number;
+  hasLabel: boolean;
+}) {
   const { colors } = useTheme();
   const { formatHour } = useFormatter();
   return (
@@ -83,7 +91,7 @@ function HourLine({ minute, top, hasLabel }: { minute: number; top: number; hasL
       )}
     </View>
   );
-}
+});
 
 interface TimelineGridProps {
   date: LocalDate;

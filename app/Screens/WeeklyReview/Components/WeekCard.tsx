@@ -62,8 +62,9 @@ export function WeekCard({
     <GradientCard isTall>
       <View>
         <Text color="onPrimary">
-          {formatDate(week.range.firstDate, 'dayMonth')} –{' '}
-          {formatDate(week.range.lastDate, 'dayMonth')}
+          {[week.range.firstDate, week.range.lastDate]
+            .map((date) => formatDate(date, 'dayMonth'))
+            .join(' – ')}
         </Text>
         <Text preset="display" color="onPrimary">
           {formatHours(week.focusMin)}
