@@ -30,6 +30,10 @@ function setFontScale(fontScale: number): void {
   Dimensions.get = (name) => addFontScale(getDimensions(name));
 }
 
+/** A phone keeps the layout of a covered screen. The stack's web version discards it. */
+const COVERED_SCREEN_CSS =
+  '[aria-hidden=true][style*="display: none"] { display: flex !important; content-visibility: hidden; }';
+
 /** A desktop window shows the same page again, in a frame of phone size. */
 function PhoneFrame() {
   return (
@@ -57,6 +61,7 @@ async function startPreview(): Promise<void> {
 
   registerRootComponent(() => (
     <SafeAreaProvider>
+      <style>{COVERED_SCREEN_CSS}</style>
       <SafeAreaInsetsContext value={options.insets ? PHONE_INSETS : NO_INSETS}>
         <App services={services} />
       </SafeAreaInsetsContext>

@@ -14,18 +14,13 @@ interface IntroductionProps {
   category: Category;
   title: string;
   message: string;
-  /** Takes the remaining space and centres itself in it. */
-  fill?: boolean;
 }
 
 /** An illustrated heading for a screen that introduces a feature. */
-export function Introduction({ category, title, message, fill }: IntroductionProps) {
+export function Introduction({ category, title, message }: IntroductionProps) {
   const isNarrow = useIsNarrow();
   return (
-    <Column
-      gap={6}
-      style={[styles.introduction, !isNarrow && styles.padded, fill && commonStyles.grow]}
-    >
+    <Column gap={6} style={[styles.introduction, !isNarrow && styles.padded]}>
       <Illustration category={category} scale={isNarrow ? 0.75 : 1.25} />
       <Text role="heading" preset="heading" isCentered style={styles.title}>
         {title}
@@ -57,7 +52,7 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignSelf: 'stretch', justifyContent: 'center', paddingBottom: 4 },
+  introduction: { alignSelf: 'stretch', paddingBottom: 4 },
   padded: { paddingHorizontal: 8, paddingTop: GAP, paddingBottom: GAP },
   title: { marginTop: 8 },
   action: { width: '100%', maxWidth: 288, marginTop: 8 },

@@ -15,9 +15,10 @@ interface StatTileProps {
 
 /** One of several equal figures in a row. */
 export function StatTile({ label, value, note, color }: StatTileProps) {
+  const isNarrow = useIsNarrow();
   return (
-    <Card accessible fill gap={0} style={styles.tile}>
-      <Text preset={useIsNarrow() ? 'headline' : 'heading'} color={color}>
+    <Card accessible fill gap={0} style={[styles.tile, isNarrow && styles.narrowTile]}>
+      <Text preset={isNarrow ? 'headline' : 'heading'} color={color}>
         {value}
       </Text>
       <Caption>{label}</Caption>
@@ -26,4 +27,7 @@ export function StatTile({ label, value, note, color }: StatTileProps) {
   );
 }
 
-const styles = StyleSheet.create({ tile: { padding: GAP, paddingRight: 4 } });
+const styles = StyleSheet.create({
+  tile: { padding: GAP, paddingRight: 4 },
+  narrowTile: { paddingLeft: 9 },
+});

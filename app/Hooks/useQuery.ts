@@ -5,7 +5,7 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { AppContext } from '@UseCases/context';
 import { getToday } from '@UseCases/Day/currentDay';
 import { noop } from 'es-toolkit';
-import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
+import { use, useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { scheduleIdleTask } from './scheduleIdleTask';
 
@@ -13,12 +13,20 @@ type QueryArguments = (string | number | boolean | null | undefined)[];
 type Query<Args extends QueryArguments, Result> = (context: AppContext, ...args: Args) => Result;
 
 /** Unchanged parts of a result keep their identity, so components that show them skip rendering. */
+function createResultSharer<Result>(): (result: Result) => Result {
+  let previous: Result | undefined;
+  return (result) => {
+    const shared = copyWithStructuralSharing(previous, result);
+    previous = shared;
+    return shared;
+  };
+}
+
 function createSnapshotReader<Result>(context: AppContext, read: () => Result): () => Result {
   let snapshot: { revision: number; result: Result } | undefined;
   return () => {
     const revision = context.changes.getRevision();
-    if (snapshot?.revision !== revision)
-      snapshot = { revision, result: copyWithStructuralSharing(snapshot?.result, read()) };
+    if (snapshot?.revision !== revision) snapshot = { revision, result: read() };
     return snapshot.result;
   };
 }
@@ -35,9 +43,13 @@ export function useQuery<Args extends QueryArguments, Result>(
   const navigation = use(NavigationContext);
   const argsJson = JSON.stringify(args);
 
+  const [shareResult] = useState(createResultSharer<Result>);
   const getSnapshot = useMemo(
-    () => createSnapshotReader(context, () => query(context, ...(JSON.parse(argsJson) as Args))),
-    [context, query, argsJson],
+    () =>
+      createSnapshotReader(context, () =>
+        shareResult(query(context, ...(JSON.parse(argsJson) as Args))),
+      ),
+    [context, query, argsJson, shareResult],
   );
   const subscribe = useCallback(
     (listener: () => void) => {

@@ -30,5 +30,7 @@ export function createI18n(locale: Locale): i18n {
     interpolation: { escapeValue: false },
     resources: { en: { translation: en }, de: { translation: de }, uk: { translation: uk } },
   });
+  // Ukrainian writes a date in lower case after a colon: `{{date, lowercase}}`.
+  instance.services.formatter?.add('lowercase', (value: string) => value.toLowerCase());
   return instance;
 }

@@ -18,7 +18,7 @@ const PLURAL_FORMS: Record<Locale, string[]> = {
 const PLURAL_SUFFIX = /_(one|few|many|other)$/;
 
 function listPlaceholders(text: string): string[] {
-  return uniq(text.match(/{{.*?}}/g) ?? []).sort();
+  return uniq(text.match(/(?<={{)\w+/g) ?? []).sort();
 }
 
 describe.each(LOCALES)('%s', (locale) => {

@@ -12,7 +12,13 @@ import {
   storeBlocks,
 } from '../support/dayFixtures';
 import { addBlock, addMeetings, addTask, sumPlannedMin } from '../support/planFixtures';
-import { applyChange, getControl, pressControl, renderApp } from '../support/renderApp';
+import {
+  advanceTimers,
+  applyChange,
+  getControl,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 
 /** It is 08:00, and one high-demand block runs from 08:00 to 10:00. */
 async function renderHome() {
@@ -75,10 +81,27 @@ test('Body Battery and the running block follow the clock', async () => {
   expect(screen.getByText('30 min left')).toBeOnTheScreen();
 });
 
+test('a ticked block shows its check mark before it leaves the list', async () => {
+  await renderHome();
+
+  await pressControl('Mark “Report” as done', 'checkbox');
+
+  expect(getControl('Mark “Report” as done', 'checkbox')).toBeChecked();
+});
+
+test('a tick that cannot be stored leaves the block open', async () => {
+  setDatabaseReadOnly(await renderHome(), true);
+
+  await pressControl('Mark “Report” as done', 'checkbox');
+
+  expect(getControl('Mark “Report” as done', 'checkbox')).not.toBeChecked();
+});
+
 test('ticking the last block raises Integrity and shows that all is done', async () => {
   await renderHome();
 
   await pressControl('Mark “Report” as done', 'checkbox');
+  await advanceTimers();
 
   // Blocks give 40 and caffeine 5 of the 80 points that are due.
   expect(getControl('Integrity 56')).toBeOnTheScreen();
@@ -99,7 +122,7 @@ test('Integrity opens its parts and what would raise it', async () => {
   await pressControl('Integrity');
 
   expect(screen.getByText('0 of 120 min')).toBeOnTheScreen();
-  expect(screen.getByText('The most to gain: Blocks done, up to +50.')).toBeOnTheScreen();
+  expect(screen.getByText('“Blocks done” can add the most: up to +50.')).toBeOnTheScreen();
 });
 
 test('the signal about water opens the water sheet', async () => {
@@ -134,7 +157,7 @@ test('a day with only a routine offers Rebuild while tasks are open', async () =
   addTask(context, 'Report');
   await renderApp(context);
 
-  await pressControl('Rebuild day');
+  await pressControl('Plan my day');
 
   expect(sumPlannedMin(context, 'Report')).toBe(30);
 });

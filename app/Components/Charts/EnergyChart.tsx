@@ -1,8 +1,11 @@
+import { commonStyles } from '@Components/commonStyles';
+import { Icon } from '@Components/Icon';
 import { useFormatter, useTranslate } from '@Contexts/contexts';
 import type { EnergyBand } from '@Domain/Energy/energyCurve';
 import type { Formatter } from '@Locales/createFormatter';
 import type { EnergyForecast } from '@UseCases/Energy/readEnergyForecast';
 import type { TFunction } from 'i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { DayChart, type DayChartProps } from './DayChart';
 
@@ -34,15 +37,24 @@ export function EnergyChart({ forecast, ...chartProps }: EnergyChartProps) {
     ({ level }) => level,
   );
   return (
-    <DayChart
-      summary={t('twin.chartSummary', { peak: describePeak(t, formatter, forecast) })}
-      tone="indigo"
-      domain={forecast.waking}
-      levelRange={[0.6 * Math.min(...levels), Math.max(...levels)]}
-      points={forecast.points}
-      highlight={forecast.curve.peak}
-      blurAfterMin={forecast.limitMin}
-      {...chartProps}
-    />
+    <View>
+      <DayChart
+        summary={t('twin.chartSummary', { peak: describePeak(t, formatter, forecast) })}
+        tone="indigo"
+        domain={forecast.waking}
+        levelRange={[0.6 * Math.min(...levels), Math.max(...levels)]}
+        points={forecast.points}
+        highlight={forecast.curve.peak}
+        blurAfterMin={forecast.limitMin}
+        {...chartProps}
+      />
+      {forecast.limitMin !== null && (
+        <View aria-hidden style={[styles.lock, commonStyles.inert]}>
+          <Icon name="lock-closed" size={14} color="secondary" />
+        </View>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ lock: { position: 'absolute', top: 6, right: 6 } });

@@ -15,11 +15,11 @@ import { SeriesChart } from './SeriesChart';
 
 interface SeriesCardProps extends Pick<
   ComponentProps<typeof SeriesChart>,
-  'series' | 'referenceValue' | 'firstEmphasizedIndex'
+  'series' | 'referenceValue' | 'firstEmphasizedIndex' | 'showsTrend'
 > {
   metric: HealthMetric | ScoreMetric;
   /** The figure shown until a bar is touched. It defaults to the average. */
-  headline?: { label: string; value: number | null };
+  headline?: { label: string; value: number | null; prefix?: string };
   note?: string;
 }
 
@@ -32,7 +32,7 @@ export function SeriesCard({ metric, series, headline, note, ...chartProps }: Se
     value === null ? t('common.noData') : formatMetric(metric, value);
   const average = averageSeries(series);
   const selected = selectedIndex === null ? null : series[selectedIndex];
-  const figure = selected
+  const figure: SeriesCardProps['headline'] = selected
     ? { label: formatDate(selected.date, 'shortWithWeekday'), value: selected.value }
     : (headline ?? { label: t('common.average'), value: average });
   const name = t(`metrics.${metric}`);
@@ -43,7 +43,7 @@ export function SeriesCard({ metric, series, headline, note, ...chartProps }: Se
         <View style={commonStyles.fill}>
           <Caption>{joinDetails([name, figure.label])}</Caption>
           <Text preset="heading" color={figure.value === null ? 'secondary' : 'text'}>
-            {formatValue(figure.value)}
+            {(figure.prefix ?? '') + formatValue(figure.value)}
           </Text>
         </View>
       </Row>

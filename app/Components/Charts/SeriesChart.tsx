@@ -1,8 +1,9 @@
 import { CATEGORIES } from '@Constants/categories';
 import { useFormatter, useTheme } from '@Contexts/contexts';
-import { type DailyValue, listValues } from '@Domain/Insights/series';
+import { type DailyValue, listValues, listWeeklyAverages } from '@Domain/Insights/series';
 import { useCardContentWidth } from '@Hooks/useContentWidth';
 import type { Metric } from '@Locales/createFormatter';
+import { line } from 'd3-shape';
 import { clamp, range } from 'es-toolkit';
 import { Path } from 'react-native-svg';
 
@@ -22,6 +23,8 @@ interface SeriesChartProps {
   referenceValue?: number | null;
   /** The bars before this index are muted. */
   firstEmphasizedIndex?: number;
+  /** Draws the weekly average as a line, and mutes all bars but the last. */
+  showsTrend?: boolean;
 }
 
 /** A bar with a rounded top. */
@@ -39,7 +42,8 @@ export function SeriesChart({
   selectedIndex,
   onSelect,
   referenceValue,
-  firstEmphasizedIndex = 0,
+  showsTrend,
+  firstEmphasizedIndex = showsTrend ? series.length - 1 : 0,
 }: SeriesChartProps) {
   const { colors, tones } = useTheme();
   const formatter = useFormatter();
@@ -61,6 +65,11 @@ export function SeriesChart({
       : createBarPath(getX(index), Math.min(yAxis.toPixel(value), HEIGHT - 2), barWidth),
   );
 
+  const tone = tones[CATEGORIES[metric].tone];
+  const createTrendPath = line<number | null>(
+    (_, index) => getX(index),
+    (value) => yAxis.toPixel(value ?? 0),
+  ).defined((value) => value !== null);
   const isWeek = series.length <= 7;
   const labelIndexes = isWeek
     ? range(series.length)
@@ -82,13 +91,20 @@ export function SeriesChart({
     >
       <Path
         d={bars.slice(0, firstEmphasizedIndex).join('')}
-        fill={colors.secondary}
-        opacity={0.45}
+        fill={showsTrend ? tone.fill : colors.secondary}
+        opacity={0.4}
       />
-      <Path
-        d={bars.slice(firstEmphasizedIndex).join('')}
-        fill={tones[CATEGORIES[metric].tone].fill}
-      />
+      <Path d={bars.slice(firstEmphasizedIndex).join('')} fill={tone.fill} />
+      {showsTrend && (
+        <Path
+          d={createTrendPath(listWeeklyAverages(series)) ?? ''}
+          fill="none"
+          stroke={tone.text}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      )}
       {selectedIndex !== null && <Path d={bars[selectedIndex]} fill={colors.text} />}
       {referenceValue ? (
         <Path

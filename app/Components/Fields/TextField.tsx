@@ -43,7 +43,9 @@ export function TextField({
           onChangeText={onChange}
           style={[styles.input, { color: colors.text }, style]}
         />
-        {suffix && <Caption>{suffix}</Caption>}
+        {suffix && (
+          <Caption style={inputProps.multiline && styles.multilineSuffix}>{suffix}</Caption>
+        )}
       </View>
     </Field>
   );
@@ -68,6 +70,7 @@ export function NumberField({ value, onChange, ...props }: NumberFieldProps) {
       inputMode="numeric"
       returnKeyType="done"
       selectTextOnFocus
+      style={styles.number}
       value={Object.is(parseWholeNumber(typedText), value) ? typedText : String(value)}
       onChange={(text) => {
         setTypedText(text);
@@ -78,6 +81,8 @@ export function NumberField({ value, onChange, ...props }: NumberFieldProps) {
 }
 
 const styles = StyleSheet.create({
+  multilineSuffix: { alignSelf: 'flex-end', marginBottom: 10 },
+  number: { fontFamily: TEXT_PRESETS.label.fontFamily, fontSize: TEXT_PRESETS.label.fontSize },
   input: {
     flex: 1,
     minWidth: 0,

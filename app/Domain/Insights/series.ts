@@ -38,3 +38,10 @@ export function averageSeries(series: DailyValue[]): number | null {
   const values = listValues(series);
   return values.length > 0 ? mean(values) : null;
 }
+
+/** Returns for each day with a value the average of the week that ends on it. */
+export function listWeeklyAverages(series: DailyValue[]): (number | null)[] {
+  return series.map(({ value }, index) =>
+    value === null ? null : averageSeries(series.slice(Math.max(0, index - 6), index + 1)),
+  );
+}

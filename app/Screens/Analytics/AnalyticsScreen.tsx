@@ -33,11 +33,29 @@ function ScoreCharts({ dayCount }: { dayCount: number }) {
         category={CATEGORIES.analytics}
         title={t('analytics.emptyTitle')}
         message={t('analytics.emptyMessage')}
-        action={{ label: t('home.checkIn'), onPress: () => navigation.navigate('CheckIn') }}
+        action={{ label: t('checkIn.start'), onPress: () => navigation.navigate('CheckIn') }}
       />
     );
   }
-  return charts.map((chart) => <SeriesCard key={chart.metric} {...chart} />);
+  const showsTrend = dayCount > FREE_ANALYTICS_DAY_COUNT;
+  return (
+    <>
+      {charts.map(({ metric, series, average }) => (
+        <SeriesCard
+          key={metric}
+          metric={metric}
+          series={series}
+          showsTrend={showsTrend}
+          headline={{ label: t('common.average'), value: average }}
+        />
+      ))}
+      {showsTrend && (
+        <Caption preset="small" isCentered>
+          {t('analytics.trendNote')}
+        </Caption>
+      )}
+    </>
+  );
 }
 
 function Correlations() {

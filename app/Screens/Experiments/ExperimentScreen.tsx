@@ -14,6 +14,7 @@ import { useQuery } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
 import { useShowUndoToast } from '@Hooks/useShowUndoToast';
 import { NO_VALUE } from '@Locales/createFormatter';
+import { formatSigned } from '@Locales/formatSigned';
 import { useNavigation } from '@react-navigation/native';
 import type { ScreenRouteProps } from '@Routes/routeParams';
 import type { AppContext } from '@UseCases/context';
@@ -36,6 +37,13 @@ const VERDICT_CATEGORIES: Record<PeriodComparison['verdict'] | 'running' | 'canc
     higher: { icon: 'trending-up', tone: 'green' },
     lower: { icon: 'trending-down', tone: 'orange' },
   };
+
+/** Subtracts the averages as they are shown, so that the three figures agree. */
+function getDifference({ before, during }: PeriodComparison) {
+  if (before.average === null || during.average === null) return { value: null };
+  const difference = Math.round(during.average) - Math.round(before.average);
+  return { value: Math.abs(difference), prefix: formatSigned(difference).charAt(0) };
+}
 
 function ExperimentBody({ experimentId }: { experimentId: string }) {
   const t = useTranslate();
@@ -91,6 +99,7 @@ function ExperimentBody({ experimentId }: { experimentId: string }) {
           <SeriesCard
             metric={metric}
             series={series}
+            headline={{ label: t('experiments.difference'), ...getDifference(comparison) }}
             firstEmphasizedIndex={experiment.days}
             referenceValue={comparison.before.average}
             note={comparison.before.average === null ? undefined : t('experiments.chartNote')}

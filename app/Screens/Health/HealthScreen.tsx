@@ -3,6 +3,7 @@ import { SeriesCard } from '@Components/Charts/SeriesCard';
 import { Disclaimer } from '@Components/Disclaimer';
 import { Screen } from '@Components/Screen';
 import { ChoiceSheet } from '@Components/Sheet';
+import { Caption } from '@Components/Text';
 import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import type { HealthMetric } from '@Domain/Health/healthDaily';
 import { type DailyValue, listValues } from '@Domain/Insights/series';
@@ -34,6 +35,7 @@ function HealthCharts() {
       key={metric}
       metric={metric}
       series={series}
+      showsTrend={metric !== 'hrvMs'}
       headline={{ label: t('common.today'), value: health?.[metric] ?? null }}
       referenceValue={metric === 'hrvMs' ? hrvMedianMs : null}
       note={getNote(metric, series)}
@@ -63,6 +65,7 @@ function UnlinkButton() {
 }
 
 export function HealthScreen() {
+  const t = useTranslate();
   const linkStatus = useQuery(readHealthLinkStatus);
   return (
     <Screen title={useHealthProviderName()} refreshControl={useRefreshControl()}>
@@ -70,6 +73,9 @@ export function HealthScreen() {
         <>
           <SyncStatus />
           <HealthCharts />
+          <Caption preset="small" isCentered>
+            {t('analytics.trendNote')}
+          </Caption>
           <Disclaimer />
         </>
       ) : (

@@ -80,7 +80,7 @@ export function HomeScreen() {
         action={{ label: t('intake.title'), onPress: () => navigation.navigate('Intake') }}
       />
       <QuickLog overview={overview} />
-      <UpNext date={frame.date} nowMin={nowMin} phase={phase} items={overview.nextItems} />
+      <UpNext date={frame.date} nowMin={nowMin} phase={phase} />
       {!isCheckInDue && <CheckInRow checkIn={recovery.checkIn} />}
     </Screen>
   );

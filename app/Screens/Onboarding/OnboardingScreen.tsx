@@ -45,7 +45,6 @@ function StepContent({
   return (
     <>
       <Introduction
-        fill
         category={STEP_CATEGORIES[step]}
         title={t(`onboarding.${step}.title`)}
         message={t(`onboarding.${step}.message`)}
@@ -83,7 +82,8 @@ export function OnboardingScreen() {
   const t = useTranslate();
   const navigation = useNavigation();
   const runAction = useRunAction();
-  const form = useValidatedForm(settingsSchema, useQuery(readSettings));
+  const settings = useQuery(readSettings);
+  const form = useValidatedForm(settingsSchema, settings);
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex];
 
@@ -128,7 +128,11 @@ export function OnboardingScreen() {
           {step === 'finish' ? (
             <Button label={t('onboarding.start')} onPress={finishOnboarding} />
           ) : (
-            <Button label={t('common.continue')} onPress={() => goToStep(stepIndex + 1)} />
+            <Button
+              variant={step === 'health' && !settings.healthLinked ? 'secondary' : 'primary'}
+              label={t('common.continue')}
+              onPress={() => goToStep(stepIndex + 1)}
+            />
           )}
         </>
       }

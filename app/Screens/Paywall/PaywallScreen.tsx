@@ -36,7 +36,7 @@ import { View } from 'react-native';
 import { OutcomeNotice } from './Components/OutcomeNotice';
 import { describePrice, ProductList } from './Components/ProductList';
 
-function Benefits({ headline }: { headline?: string }) {
+function Benefits({ headline, isCondensed }: { headline?: string; isCondensed?: boolean }) {
   const t = useTranslate();
   const isNarrow = useIsNarrow();
   return (
@@ -53,7 +53,9 @@ function Benefits({ headline }: { headline?: string }) {
             <Text preset="label" color="onPrimary">
               {t(`paywall.features.${feature}`)}
             </Text>
-            <Caption color="onPrimary">{t(`paywall.benefits.${feature}`)}</Caption>
+            {!isCondensed && (
+              <Caption color="onPrimary">{t(`paywall.benefits.${feature}`)}</Caption>
+            )}
           </View>
         </Row>
       ))}
@@ -98,6 +100,7 @@ function PremiumStatus({ entitlement, isNew }: { entitlement: Entitlement; isNew
 
 function Offer({ source }: { source: PromptName }) {
   const t = useTranslate();
+  const isNarrow = useIsNarrow();
   const { isBusy, runBusyAction } = useBusyAction();
   const { status, data: products = [], reloadQuery } = useDeviceQuery(fetchProducts);
   const [selectedId, setSelectedId] = useState<ProductId>('yearly');
@@ -139,7 +142,7 @@ function Offer({ source }: { source: PromptName }) {
         )
       }
     >
-      <Benefits headline={t(`paywall.headlines.${source}`)} />
+      <Benefits headline={t(`paywall.headlines.${source}`)} isCondensed={isNarrow} />
       {status === 'loading' && <LoadingState message={t('paywall.loading')} />}
       {status !== 'loading' && !product && (
         <Notice

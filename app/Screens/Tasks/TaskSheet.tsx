@@ -3,7 +3,7 @@ import { SegmentedField } from '@Components/Fields/ChoiceFields';
 import { DemandField } from '@Components/Fields/DemandField';
 import { DurationField } from '@Components/Fields/DurationField';
 import { DateField } from '@Components/Fields/PickerFields';
-import { TextField } from '@Components/Fields/TextField';
+import { TitleField } from '@Components/Fields/TitleField';
 import { Sheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
 import { showToast } from '@Components/Toast';
@@ -75,12 +75,7 @@ export function TaskSheet({ task }: { task?: Task }) {
       }
       footer={<Button variant="indigo" label={t('common.save')} onPress={saveTask} />}
     >
-      <TextField
-        isLabelInline
-        label={t('common.title')}
-        returnKeyType="done"
-        {...form.bindField('title')}
-      />
+      <TitleField {...form.bindField('title')} />
       <DurationField
         label={t('common.duration')}
         shortestMin={MIN_TASK_MIN}

@@ -21,6 +21,7 @@ import {
   readWeeklyReview,
   type WeeklyReview,
 } from '@UseCases/Insights/readWeeklyReview';
+import type { TFunction } from 'i18next';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
@@ -75,6 +76,11 @@ function Highlights({ review }: { review: WeeklyReview }) {
   );
 }
 
+function describeWeek(t: TFunction, weeksAgo: number): string {
+  if (weeksAgo > 1) return t('review.weeksAgo', { count: weeksAgo });
+  return t(weeksAgo === 0 ? 'review.thisWeek' : 'review.lastWeek');
+}
+
 function WeeklyReviewBody() {
   const t = useTranslate();
   const navigation = useNavigation();
@@ -84,7 +90,10 @@ function WeeklyReviewBody() {
   const cardRef = useRef<View>(null);
   const { colors } = useTheme();
   const { hasData } = review.week;
-  const checkInAction = { label: t('home.checkIn'), onPress: () => navigation.navigate('CheckIn') };
+  const checkInAction = {
+    label: t('checkIn.start'),
+    onPress: () => navigation.navigate('CheckIn'),
+  };
   return (
     <ScreenBody
       footer={
@@ -107,7 +116,7 @@ function WeeklyReviewBody() {
           onPress={() => setWeeksAgo(weeksAgo + 1)}
         />
         <Text preset="label" aria-live="polite">
-          {weeksAgo === 0 ? t('review.thisWeek') : t('review.weeksAgo', { count: weeksAgo })}
+          {describeWeek(t, weeksAgo)}
         </Text>
         <IconButton
           isFilled

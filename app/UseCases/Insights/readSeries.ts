@@ -9,6 +9,7 @@ import {
   type CorrelationMetric,
 } from '@Domain/Insights/correlation';
 import {
+  averageSeries,
   createScoreSeries,
   createSeries,
   type DailyValue,
@@ -18,6 +19,7 @@ import { getSleepMin } from '@Domain/Scores/recovery';
 import { type DateRange, getTrailingRange, indexByDate, listDates } from '@Domain/Time/localDate';
 import type { AppContext } from '@UseCases/context';
 import { getToday } from '@UseCases/Day/currentDay';
+import { getFirstUnfinishedDate } from '@UseCases/Shutdown/closeDay';
 import { mean } from 'es-toolkit';
 
 export const FREE_ANALYTICS_DAY_COUNT = 7;
@@ -27,10 +29,15 @@ export function listScoreSeries(context: AppContext, dayCount: number) {
   const range = getTrailingRange(getToday(context), dayCount);
   const dates = listDates(range);
   const scores = dailyScoreRepository.listInRange(context.database, range);
-  return SCORE_METRICS.map((metric) => ({
-    metric,
-    series: createScoreSeries(dates, scores, metric),
-  }));
+  const firstUnfinishedDate = getFirstUnfinishedDate(context);
+  return SCORE_METRICS.map((metric) => {
+    const series = createScoreSeries(dates, scores, metric);
+    // Integrity and focus grow through the day, so an unfinished day counts only when it is alone.
+    const finalValues = series.filter(
+      ({ date }) => metric === 'bodyBattery' || date < firstUnfinishedDate,
+    );
+    return { metric, series, average: averageSeries(finalValues) ?? averageSeries(series) };
+  });
 }
 
 /** A day's energy is the mean of its ratings. Its caffeine is a gap unless some drink was logged. */

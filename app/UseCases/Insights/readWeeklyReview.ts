@@ -8,13 +8,8 @@ import type { AppContext } from '@UseCases/context';
 import { getToday } from '@UseCases/Day/currentDay';
 import { listReadOnlyHabits } from '@UseCases/Habits/habitAccess';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
-import { isDayClosed } from '@UseCases/Shutdown/closeDay';
+import { getFirstUnfinishedDate } from '@UseCases/Shutdown/closeDay';
 import { differenceBy } from 'es-toolkit';
-
-function getFirstUnfinishedDate(context: AppContext): LocalDate {
-  const today = getToday(context);
-  return isDayClosed(context, today) ? shiftDate(today, 1) : today;
-}
 
 /** Summarises the week that contains `date`, counting no day after `lastCountedDate`. */
 export function readWeek(

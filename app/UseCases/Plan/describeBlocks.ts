@@ -4,6 +4,7 @@ import type { DayFrame } from '@Domain/Time/dayFrame';
 import type { Interval } from '@Domain/Time/interval';
 import type { LocalDate } from '@Domain/Time/localDate';
 import type { AppContext } from '@UseCases/context';
+import { getToday } from '@UseCases/Day/currentDay';
 
 /** A block with what screens show beside it. */
 export interface BlockView {
@@ -14,13 +15,14 @@ export interface BlockView {
   isMissed: boolean;
   /** Set when the task has several blocks on the date. `number` starts at 1. */
   part: { number: number; count: number } | null;
-  /** Set when the task is due on or before the date. */
-  dueDate: LocalDate | null;
+  /** Set when the task is due on or before the date. */ dueDate: LocalDate | null;
+  isToday: boolean;
 }
 
 /** `blocks` are those of `frame`, in time order. */
 export function describeBlocks(context: AppContext, frame: DayFrame, blocks: Block[]): BlockView[] {
   const nowMs = context.clock.getNowMs();
+  const isToday = frame.date === getToday(context);
   return blocks.map((block) => {
     const dueDate =
       block.taskId && taskRepository.findById(context.database, block.taskId)?.dueDate;
@@ -32,6 +34,7 @@ export function describeBlocks(context: AppContext, frame: DayFrame, blocks: Blo
       interval: getMinuteInterval(frame, block),
       hasEnded: hasEnded(block, nowMs),
       isMissed: isMissed(block, nowMs),
+      isToday,
       part:
         parts.length > 1 && !block.replanned
           ? { number: parts.indexOf(block) + 1, count: parts.length }

@@ -5,13 +5,15 @@ import { listDueHabits } from '@Domain/Habits/habit';
 import type { DayPlan, PlanEdit } from '@Domain/Plan/dayPlan';
 import { buildDayPlan } from '@Domain/Plan/Rebuild/buildDayPlan';
 import { getFirstPlannableDate, type RebuildInput } from '@Domain/Plan/Rebuild/rebuildInput';
-import type { LocalDate } from '@Domain/Time/localDate';
+import { isLateEvening, resolveClockTime } from '@Domain/Time/dayFrame';
+import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import type { AppContext } from '@UseCases/context';
-import { getDayFrame, getToday } from '@UseCases/Day/currentDay';
+import { getDayFrame, getNowMin, getToday } from '@UseCases/Day/currentDay';
 import { readEnergyForecast } from '@UseCases/Energy/readEnergyForecast';
 import { listEditableHabits } from '@UseCases/Habits/habitAccess';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
 import { readSettings } from '@UseCases/Settings/readSettings';
+import { isDayClosed } from '@UseCases/Shutdown/closeDay';
 import { intersection } from 'es-toolkit';
 
 import { commitPlanEdit } from './planEdit';
@@ -24,6 +26,19 @@ export type RebuildOptions = Partial<
 
 export function readFirstPlannableDate(context: AppContext): LocalDate {
   return getFirstPlannableDate(getDayFrame(context), context.clock.getNowMs());
+}
+
+/** Returns tomorrow once today is closed, in the late evening or from the Shutdown time. */
+export function readFirstOpenDate(context: AppContext): LocalDate {
+  const today = getDayFrame(context);
+  const nowMin = getNowMin(context);
+  const shutdownMin = resolveClockTime(today, readSettings(context).shutdownTime);
+  // A night worker's Shutdown time may lie in the first half of the waking day, or before it.
+  const isAfterShutdown =
+    shutdownMin > (today.wakeMin + today.bedtimeMin) / 2 && nowMin >= shutdownMin;
+  const isOver =
+    isAfterShutdown || isLateEvening(today, nowMin) || isDayClosed(context, today.date);
+  return isOver ? shiftDate(today.date, 1) : today.date;
 }
 
 /** Rebuilds `date` inside the caller's transaction. */
@@ -46,7 +61,7 @@ export function writeRebuiltDay(
   const { blocks, summary } = buildDayPlan({
     ...schedule,
     nowMs: context.clock.getNowMs(),
-    firstPlannableDate: readFirstPlannableDate(context),
+    firstOpenDate: readFirstOpenDate(context),
     settings,
     dayPlan,
     keepsUserBlocks,

@@ -7,14 +7,13 @@ import { calculateBodyBattery } from '@Domain/Scores/bodyBattery';
 import type { DayRecords } from '@Domain/Scores/dayRecords';
 import { calculateIntegrity, countsAsPlanned, sumFocusMin } from '@Domain/Scores/integrity';
 import { selectSignal } from '@Domain/Scores/signal';
-import { isLateEvening } from '@Domain/Time/dayFrame';
+import { getFrameIntervalMs, isLateEvening } from '@Domain/Time/dayFrame';
 import { getSingleDateRange } from '@Domain/Time/localDate';
 import { floorToStep } from '@Domain/Time/rounding';
 import { MINUTE_MS } from '@Domain/Time/units';
 import type { AppContext } from '@UseCases/context';
 import { getNowMin } from '@UseCases/Day/currentDay';
 import { readEnergyForecast } from '@UseCases/Energy/readEnergyForecast';
-import { listNextItems } from '@UseCases/Plan/listNextItems';
 import { readDayPlan } from '@UseCases/Plan/readSchedule';
 import { listPulseReadings } from '@UseCases/Pulse/pulseReadings';
 import { isDayClosed } from '@UseCases/Shutdown/closeDay';
@@ -71,9 +70,11 @@ export function readTodayOverview(context: AppContext) {
     intake: calculateIntakeTotals(day.intakeLogs, goals, frame),
     signal: selectSignal({ day, nowMs, summary, events, isClosed, ...forecast.curve }),
     latestMood: readLatestMood(context, day),
-    latestBpm: listPulseReadings(context, 1).at(0)?.bpm ?? null,
+    latestBpm:
+      listPulseReadings(context, 1).find(
+        ({ ts }) => Date.parse(ts) >= getFrameIntervalMs(frame).start,
+      )?.bpm ?? null,
     phase: readDayPhase(context, day),
-    nextItems: listNextItems(context, frame, blocks),
   } as const;
 }
 

@@ -2,7 +2,7 @@ import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import { HOUR_MIN } from '@Domain/Time/units';
 import { flagsSlice } from '@Store/flagsSlice';
 import type { AppContext } from '@UseCases/context';
-import { getDayFrame, getNowMin } from '@UseCases/Day/currentDay';
+import { getDayFrame, getNowMin, getToday } from '@UseCases/Day/currentDay';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
 
 // Both are relative to the usual wake time.
@@ -16,6 +16,11 @@ export function closeDay(context: AppContext, date: LocalDate): void {
 export function isDayClosed(context: AppContext, date: LocalDate): boolean {
   const { lastClosedDate } = context.store.getState().flags;
   return lastClosedDate !== null && date <= lastClosedDate;
+}
+
+export function getFirstUnfinishedDate(context: AppContext): LocalDate {
+  const today = getToday(context);
+  return isDayClosed(context, today) ? shiftDate(today, 1) : today;
 }
 
 /** Returns yesterday at night, and in the morning if yesterday had a plan and is not closed. */

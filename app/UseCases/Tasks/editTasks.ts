@@ -7,7 +7,7 @@ import { getTaskDefaults, type Task, type TaskInput, taskInputSchema } from '@Do
 import type { LocalDate } from '@Domain/Time/localDate';
 import { type AppContext, commitChanges } from '@UseCases/context';
 import { getNowTimestamp, getToday } from '@UseCases/Day/currentDay';
-import { readFirstPlannableDate } from '@UseCases/Plan/rebuildDay';
+import { readFirstOpenDate } from '@UseCases/Plan/rebuildDay';
 import { replaceBlocks, syncTaskCompletion, trimTaskBlocks } from '@UseCases/Plan/writeBlocks';
 import { readSettings } from '@UseCases/Settings/readSettings';
 
@@ -35,11 +35,11 @@ export function addTasks(context: AppContext, inputs: TaskInput[]): Task[] {
 /** Stores `task` and updates its blocks that are still ahead, inside the caller's transaction. */
 export function writeTask(context: AppContext, task: Task): void {
   const nowMs = context.clock.getNowMs();
-  const firstPlannableDate = readFirstPlannableDate(context);
+  const firstOpenDate = readFirstOpenDate(context);
   const updateBlock = (block: Block): Block[] => {
     if (!isOpen(block) || hasEnded(block, nowMs)) return [block];
     if (block.source === 'user') return [{ ...block, title: task.title }];
-    return canPlanOnDate(task, block.date, firstPlannableDate)
+    return canPlanOnDate(task, block.date, firstOpenDate)
       ? [{ ...block, ...getTaskContent(task) }]
       : [];
   };

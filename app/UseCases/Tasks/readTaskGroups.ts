@@ -4,9 +4,10 @@ import { type Block, hasEnded, isOpen } from '@Domain/Plan/block';
 import type { Task } from '@Domain/Tasks/task';
 import { countRemainingMin } from '@Domain/Tasks/taskMinutes';
 import { getTaskGroup, sortTasks, TASK_GROUPS } from '@Domain/Tasks/taskOrder';
+import { ALL_DATES } from '@Domain/Time/localDate';
 import type { AppContext } from '@UseCases/context';
 import { getToday } from '@UseCases/Day/currentDay';
-import { groupBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 
 const COMPLETED_TASK_LIMIT = 30;
 
@@ -37,7 +38,9 @@ export function readTaskGroups(context: AppContext) {
     const nextBlock = blocks.find((block) => isOpen(block) && !hasEnded(block, nowMs)) ?? null;
     return { task, remainingMin: countRemainingMin(task, blocks), nextBlock };
   });
-  const viewsByGroup = groupBy(views, ({ task, nextBlock }) =>
+  // Planned tasks come first, in the order of their blocks.
+  const orderedViews = sortBy(views, [({ nextBlock }) => nextBlock?.start ?? ALL_DATES.lastDate]);
+  const viewsByGroup = groupBy(orderedViews, ({ task, nextBlock }) =>
     getTaskGroup(task, nextBlock?.date ?? null, today),
   );
   return TASK_GROUPS.filter((group) => group in viewsByGroup).map((group) => ({

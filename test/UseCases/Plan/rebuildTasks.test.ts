@@ -4,6 +4,7 @@ import { saveCheckIn } from '@UseCases/CheckIn/saveCheckIn';
 import { getToday } from '@UseCases/Day/currentDay';
 import { readTimeline } from '@UseCases/Plan/readTimeline';
 import { rebuildDay } from '@UseCases/Plan/rebuildDay';
+import { closeDay } from '@UseCases/Shutdown/closeDay';
 import { addTasks } from '@UseCases/Tasks/editTasks';
 import { range } from 'es-toolkit';
 
@@ -264,4 +265,30 @@ test('an earlier date takes a task back from a later one', async () => {
   rebuildDay(context);
 
   expect([TODAY, TOMORROW].map((date) => sumPlannedMin(context, 'Report', date))).toEqual([30, 0]);
+});
+
+describe('an unfinished task that is due today', () => {
+  async function planTomorrowAt(time, { settings = {}, isClosed = false } = {}) {
+    const context = await createTestContext({ time: `${TODAY}T${time}`, settings });
+    addTask(context, 'Report', { dueDate: TODAY });
+    if (isClosed) closeDay(context, TODAY);
+    rebuildDay(context, TOMORROW);
+    return sumPlannedMin(context, 'Report', TOMORROW);
+  }
+
+  test('stays out of tomorrow while today can still take it', async () => {
+    expect(await planTomorrowAt('15:00')).toBe(0);
+  });
+
+  test('goes to tomorrow in the late evening', async () => {
+    expect(await planTomorrowAt('21:00', { settings: { shutdownTime: '22:30' } })).toBe(30);
+  });
+
+  test('goes to tomorrow from an early Shutdown time', async () => {
+    expect(await planTomorrowAt('18:00', { settings: { shutdownTime: '18:00' } })).toBe(30);
+  });
+
+  test('goes to tomorrow once the day is closed', async () => {
+    expect(await planTomorrowAt('15:00', { isClosed: true })).toBe(30);
+  });
 });

@@ -2,22 +2,30 @@ import type { Block } from '@Domain/Plan/block';
 import { TASK_DEFAULTS } from '@Domain/Tasks/task';
 import { logMood } from '@UseCases/CheckIn/logMood';
 import { saveCheckIn } from '@UseCases/CheckIn/saveCheckIn';
+import { getNowTimestamp } from '@UseCases/Day/currentDay';
 import { addHabit } from '@UseCases/Habits/editHabits';
 import { syncHealth } from '@UseCases/Health/syncHealth';
+import { listNextItems } from '@UseCases/Plan/listNextItems';
 import { rebuildDay } from '@UseCases/Plan/rebuildDay';
 import { replaceEntitlement } from '@UseCases/Premium/entitlementCache';
+import { savePulseReading } from '@UseCases/Pulse/pulseReadings';
 import { readTodayOverview } from '@UseCases/Scores/readTodayOverview';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
 import { addTasks } from '@UseCases/Tasks/editTasks';
 
-import { createTestContext, type TestContext, TODAY } from '../../support/createTestContext';
+import {
+  createTestContext,
+  type TestContext,
+  TODAY,
+  TOMORROW,
+} from '../../support/createTestContext';
 import { CHECK_IN, createBlock, setClock, storeBlocks } from '../../support/dayFixtures';
 import { addMeetings } from '../../support/planFixtures';
 
 const DONE_BLOCK = createBlock('09:00', 60, { done: true });
 
 function listNextTitles(context: TestContext): string[] {
-  return readTodayOverview(context).nextItems.map((item) =>
+  return listNextItems(context).map((item) =>
     'block' in item ? item.block.title : item.event.title,
   );
 }
@@ -126,4 +134,20 @@ test('waking just before the day starts gives the same peak as waking at its sta
   updateSettings(context, { sleepTime: '03:02' });
 
   expect(readTodayOverview(context).forecast.curve.peak).toEqual(expectedPeak);
+});
+
+test('the pulse of an earlier day is not shown as today’s', async () => {
+  const context = await createTestContext();
+  savePulseReading(context, {
+    id: 'pulse',
+    date: TODAY,
+    ts: getNowTimestamp(context),
+    bpm: 62,
+    quality: 'good',
+  });
+  expect(readTodayOverview(context).latestBpm).toBe(62);
+
+  setClock(context, '08:00', TOMORROW);
+
+  expect(readTodayOverview(context).latestBpm).toBeNull();
 });

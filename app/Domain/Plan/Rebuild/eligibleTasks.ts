@@ -33,11 +33,11 @@ function reservesMinutes(day: PlanningDay, block: Block): boolean {
 export function canPlanOnDate(
   { dueDate, earliestDate }: Task,
   date: LocalDate,
-  firstPlannableDate: LocalDate,
+  firstOpenDate: LocalDate,
 ): boolean {
   if (earliestDate !== null && date < earliestDate) return false;
   if (dueDate === null || date <= dueDate) return true;
-  return dueDate < firstPlannableDate || (earliestDate !== null && dueDate < earliestDate);
+  return dueDate < firstOpenDate || (earliestDate !== null && dueDate < earliestDate);
 }
 
 /**
@@ -77,7 +77,7 @@ export function listEligibleTasks(day: PlanningDay): EligibleTask[] {
   const blocksByTask = groupBy(reservingBlocks, ({ taskId }) => taskId ?? '');
   const getUnplannedMin = (task: Task) => countUncoveredMin(task, blocksByTask[task.id] ?? []);
   const tasks = sortTasks(
-    day.openTasks.filter((task) => canPlanOnDate(task, day.frame.date, day.firstPlannableDate)),
+    day.openTasks.filter((task) => canPlanOnDate(task, day.frame.date, day.firstOpenDate)),
   );
   const requiredTasks = selectRequiredTasks(day, tasks, getUnplannedMin);
   const eligibleTasks = tasks

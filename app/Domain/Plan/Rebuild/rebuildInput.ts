@@ -13,8 +13,8 @@ import { HOUR_MIN } from '@Domain/Time/units';
 
 export interface RebuildInput extends DaySchedule {
   nowMs: number;
-  /** The result of `getFirstPlannableDate` for today. */
-  firstPlannableDate: LocalDate;
+  /** The first date that is not over for work. An earlier due date can no longer be met. */
+  firstOpenDate: LocalDate;
   settings: Settings;
   dayPlan: DayPlan;
   /** Fixes the user's unlocked blocks at their current times. */

@@ -77,7 +77,7 @@ export function RunningSession({ session }: { session: ActiveSession }) {
   );
   return (
     <Screen>
-      <Column align="center" justify="center" gap={16} style={commonStyles.grow}>
+      <Column align="center" justify="center" gap={isNarrow ? 16 : 26} style={commonStyles.grow}>
         <Tag
           {...(block ? getBlockCategory(block) : CATEGORIES.focus)}
           label={block ? t(`block.typeTitles.${block.type}`) : t('tabs.Focus')}

@@ -31,7 +31,7 @@ export function SessionSummary({ session }: { session: FocusSession }) {
   const closeSummary = () => store.dispatch(focusSlice.actions.closeSummary());
   return (
     <Screen>
-      <Column align="center" justify="center" gap={isNarrow ? 6 : 12} style={commonStyles.grow}>
+      <Column align="center" justify="center" gap={isNarrow ? 10 : 18} style={commonStyles.grow}>
         <ProgressRing
           progress={session.actualMin / session.plannedMin}
           size={isNarrow ? 160 : 210}

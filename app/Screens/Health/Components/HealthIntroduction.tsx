@@ -37,7 +37,6 @@ function LinkControl() {
     );
   return (
     <Button
-      variant="red"
       icon="heart"
       label={t('health.link', { providerName })}
       isBusy={isBusy}
@@ -53,7 +52,6 @@ export function HealthIntroduction() {
   return (
     <>
       <Introduction
-        fill
         category={CATEGORIES.health}
         title={t('health.introTitle')}
         message={t('health.introMessage')}

@@ -1,6 +1,5 @@
 import { calculateProgress } from '@Components/Charts/ProgressBar';
 import { ProgressRing } from '@Components/Charts/ProgressRing';
-import { commonStyles } from '@Components/commonStyles';
 import { describeRating } from '@Components/Fields/RatingField';
 import { Icon } from '@Components/Icon';
 import { Column, Row } from '@Components/Stack';
@@ -38,18 +37,25 @@ function Tile({ category, title, subtitle, progress = 0, onPress, onLongPress }:
       onAccessibilityAction={onLongPress}
       onPress={onPress}
       onLongPress={onLongPress}
-      style={[styles.tile, isNarrow && styles.wideTile, { backgroundColor: colors.card }]}
+      style={[styles.tile, { backgroundColor: colors.card }]}
     >
-      <ProgressRing progress={progress} size={40} strokeWidth={3.5} tone={category.tone}>
+      <ProgressRing
+        progress={progress}
+        size={isNarrow ? 34 : 40}
+        strokeWidth={3.5}
+        tone={category.tone}
+      >
         <Icon name={category.icon} size={17} color={category.tone} />
       </ProgressRing>
-      <Column gap={0} align={isNarrow ? 'flex-start' : 'center'} style={commonStyles.shrink}>
-        <Text preset="captionStrong" isCompact>
+      <Column gap={0} align="center">
+        <Text preset={isNarrow ? 'small' : 'captionStrong'} isCompact>
           {title}
         </Text>
-        <Caption preset="small" isCompact>
-          {subtitle}
-        </Caption>
+        {!isNarrow && (
+          <Caption preset="small" isCompact>
+            {subtitle}
+          </Caption>
+        )}
       </Column>
     </Touchable>
   );
@@ -63,7 +69,7 @@ export function QuickLog({ overview }: { overview: TodayOverview }) {
   const logDrink = useLogDrink();
   const { intake, goals, latestMood, latestBpm } = overview;
   return (
-    <Row gap={8} wrap align="stretch">
+    <Row gap={8} align="stretch">
       <Tile
         category={CATEGORIES.water}
         title={`+${formatMetric('water', QUICK_LOGS.water.amount)}`}
@@ -99,12 +105,10 @@ export function QuickLog({ overview }: { overview: TodayOverview }) {
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    flexBasis: '20%',
+    flex: 1,
     alignItems: 'center',
     gap: 5,
     paddingVertical: 8,
     borderRadius: RADIUS.card,
   },
-  wideTile: { flexBasis: '45%', flexDirection: 'row', gap: 8, paddingLeft: 8 },
 });

@@ -11,7 +11,7 @@ import { Caption, Text } from '@Components/Text';
 import { CATEGORIES, getBlockCategory } from '@Constants/categories';
 import { GAP } from '@Constants/layout';
 import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
-import { isWorkType } from '@Domain/Plan/block';
+import { type Block, type BlockStatus, isWorkType } from '@Domain/Plan/block';
 import { containsPoint, getLength } from '@Domain/Time/interval';
 import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import { useIsNarrow } from '@Hooks/useContentWidth';
@@ -21,30 +21,35 @@ import { useNavigation } from '@react-navigation/native';
 import { BlockSheet } from '@Screens/Plan/BlockEdit/BlockSheet';
 import { getActiveSession } from '@UseCases/Focus/controlSession';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
-import type { EventView, NextItem } from '@UseCases/Plan/listNextItems';
+import { type EventView, listNextItems } from '@UseCases/Plan/listNextItems';
 import type { TodayOverview } from '@UseCases/Scores/readTodayOverview';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+/** A ticked row stays this long, so that its check mark is seen before the next row moves up. */
+const TICKED_ROW_MS = 700;
 
 interface UpNextProps {
   date: LocalDate;
   nowMin: number;
   phase: TodayOverview['phase'];
-  items: NextItem[];
 }
 
 function NextBlockRow({
   view,
   nowMin,
   offersFocus,
+  onChangeStatus,
 }: {
   view: BlockView;
   nowMin: number;
   offersFocus: boolean;
+  onChangeStatus: (block: Block, status: BlockStatus) => unknown;
 }) {
   const t = useTranslate();
   const { formatDuration } = useFormatter();
   const openSheet = useOpenSheet();
-  const { changeBlockStatus } = usePlanActions();
+
   const { block, interval } = view;
   return (
     <View>
@@ -54,7 +59,7 @@ function NextBlockRow({
         trailing={
           <Row gap={0} style={styles.controls}>
             {offersFocus && <BlockFocusButton block={block} />}
-            <BlockCheckButton view={view} onChangeStatus={changeBlockStatus} />
+            <BlockCheckButton view={view} onChangeStatus={onChangeStatus} />
           </Row>
         }
       />
@@ -99,7 +104,7 @@ function PhaseCard({ date, phase }: Pick<UpNextProps, 'date' | 'phase'>) {
       category: CATEGORIES.task,
       action: { label: t('home.addTasks'), onPress: () => navigation.navigate('Tasks') },
     },
-    noPlan: { category: CATEGORIES.deep, action: rebuild },
+    noPlan: { category: CATEGORIES.deep, action: { ...rebuild, label: t('tasks.planDay') } },
     nothingLeft: { category: CATEGORIES.rest, action: rebuild },
     allDone: { category: CATEGORIES.success, action: closeDay },
     lateEvening: { category: CATEGORIES.shutdown, action: closeDay },
@@ -127,10 +132,23 @@ function PhaseCard({ date, phase }: Pick<UpNextProps, 'date' | 'phase'>) {
   );
 }
 
-export function UpNext({ date, nowMin, phase, items }: UpNextProps) {
+export function UpNext({ date, nowMin, phase }: UpNextProps) {
   const t = useTranslate();
-  const { openTab } = usePlanActions();
+  const { openTab, changeBlockStatus } = usePlanActions();
+  const [tickedId, setTickedId] = useState<string | null>(null);
+  const items = useQuery(listNextItems, tickedId);
   const isFocusing = useQuery(getActiveSession) !== null;
+  useEffect(() => {
+    if (tickedId === null) return;
+    const timeout = setTimeout(() => setTickedId(null), TICKED_ROW_MS);
+    return () => clearTimeout(timeout);
+  }, [tickedId]);
+
+  function tickBlock(block: Block, status: BlockStatus) {
+    setTickedId(block.id);
+    return changeBlockStatus(block, status);
+  }
+
   const phaseCard = <PhaseCard date={date} phase={phase} />;
   if (items.length === 0) return phaseCard;
   const workItem = items.find((item) => 'block' in item && isWorkType(item.block.type));
@@ -149,6 +167,7 @@ export function UpNext({ date, nowMin, phase, items }: UpNextProps) {
               view={item}
               nowMin={nowMin}
               offersFocus={!isFocusing && item === workItem}
+              onChangeStatus={tickBlock}
             />
           ) : (
             <NextEventRow key={item.event.id} view={item} />
@@ -162,5 +181,5 @@ export function UpNext({ date, nowMin, phase, items }: UpNextProps) {
 const styles = StyleSheet.create({
   emptyCard: { padding: GAP },
   controls: { marginHorizontal: -6 },
-  progress: { marginLeft: 64, marginRight: 16, marginTop: -6 },
+  progress: { marginLeft: 64, marginRight: 16, marginTop: -2, marginBottom: 4 },
 });

@@ -21,7 +21,6 @@ export function FinishStep() {
   return (
     <>
       <Introduction
-        fill
         category={{ icon: 'sunny', tone: 'amber' }}
         title={t('onboarding.finish.title')}
         message={t('onboarding.finish.message')}

@@ -32,7 +32,7 @@ export function BlockActions({ block, disabled }: { block: Block; disabled: bool
     },
     {
       icon: 'checkmark',
-      label: t('common.done'),
+      label: t('block.markDone'),
       isOffered: isOpen(block),
       onPress: () => changeBlockStatus(block, 'done'),
     },

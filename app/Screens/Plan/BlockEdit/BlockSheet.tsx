@@ -4,7 +4,7 @@ import { DemandField } from '@Components/Fields/DemandField';
 import { FieldError } from '@Components/Fields/Field';
 import { DateField, TimeField } from '@Components/Fields/PickerFields';
 import { SwitchRow } from '@Components/Fields/SwitchRow';
-import { TextField } from '@Components/Fields/TextField';
+import { TitleField } from '@Components/Fields/TitleField';
 import { WeekdayField } from '@Components/Fields/WeekdayField';
 import { Sheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
@@ -81,12 +81,7 @@ export function BlockSheet({ date, block, tappedMin }: BlockSheetProps) {
         </>
       }
     >
-      <TextField
-        isLabelInline
-        label={t('common.title')}
-        returnKeyType="done"
-        {...form.bindField('title')}
-      />
+      <TitleField {...form.bindField('title')} />
       {block && <BlockActions block={block} disabled={form.isDirty} />}
       <BlockTypeField
         value={values.type}

@@ -13,6 +13,7 @@ import type { PlacementReason } from '@Domain/Plan/block';
 import { type BlockInput, resolveInputInterval } from '@Domain/Plan/blockInput';
 import { getLength, intersectIntervals, type Interval } from '@Domain/Time/interval';
 import { useQuery } from '@Hooks/useQuery';
+import { joinDetails } from '@Locales/joinDetails';
 import { getDayFrame } from '@UseCases/Day/currentDay';
 import { type EnergyForecast, readEnergyForecast } from '@UseCases/Energy/readEnergyForecast';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +29,6 @@ const FIT_CATEGORIES: Record<EnergyFit, Category> = {
 
 /** The free tier's stand-in for the curve: high, medium and low bands above the block's time. */
 function BandStrip({ forecast, interval }: { forecast: EnergyForecast; interval: Interval }) {
-  const t = useTranslate();
   const { colors, tones } = useTheme();
   const { formatMinute } = useFormatter();
   const { waking, curve } = forecast;
@@ -64,7 +64,7 @@ function BandStrip({ forecast, interval }: { forecast: EnergyForecast; interval:
       />
       <Row justify="space-between">
         <Caption preset="small">{formatMinute(waking.start)}</Caption>
-        <Caption preset="small">{t(`twin.bands.${getBandDuring(curve, interval)}`)}</Caption>
+
         <Caption preset="small">{formatMinute(waking.end)}</Caption>
       </Row>
     </Column>
@@ -82,6 +82,10 @@ export function FitCard({ date, demand, type, reason, startTime, endTime }: FitC
   const forecast = useQuery(readEnergyForecast, date);
   const interval = resolveInputInterval(useQuery(getDayFrame, date), { startTime, endTime });
   const fit = assessFit(forecast.curve, forecast.waking, interval, { demand, type });
+  const details = joinDetails([
+    forecast.limitMin !== null && t(`twin.bands.${getBandDuring(forecast.curve, interval)}`),
+    reason !== null && fit !== 'peak' && t(`block.reasons.${reason}`),
+  ]);
   return (
     <Card gap={6} style={styles.card}>
       <Row gap={8}>
@@ -94,7 +98,7 @@ export function FitCard({ date, demand, type, reason, startTime, endTime }: FitC
               ),
             })}
           </Text>
-          {reason && fit !== 'peak' && <Caption>{t(`block.reasons.${reason}`)}</Caption>}
+          {details !== '' && <Caption>{details}</Caption>}
         </View>
       </Row>
       {forecast.limitMin === null ? (

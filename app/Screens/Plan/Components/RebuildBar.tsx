@@ -1,10 +1,10 @@
-import { type Action, Button } from '@Components/Button';
+import { Button } from '@Components/Button';
 import { commonStyles } from '@Components/commonStyles';
 import { Icon } from '@Components/Icon';
 import { Column, Row } from '@Components/Stack';
 import { Caption, Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
-import { COMPACT_FONT_SCALE, GAP, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
+import { COMPACT_FONT_SCALE, GAP, MIN_TOUCH_SIZE } from '@Constants/layout';
 import { useFormatter, useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import { isOutsideWorkHours } from '@Domain/Plan/dayPlan';
 import type { LocalDate } from '@Domain/Time/localDate';
@@ -20,7 +20,7 @@ import {
   type UnplacedTaskView,
 } from '@UseCases/Plan/readTimeline';
 import type { TFunction } from 'i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { UnplacedSheet } from './UnplacedSheet';
 
@@ -35,6 +35,15 @@ function describePlan(t: TFunction, { formatDuration }: Formatter, timeline: Tim
   return t(`plan.summary.${summary.cause}`, { duration: formatDuration(deepWorkMin) });
 }
 
+function describeWarning(
+  t: TFunction,
+  { isPast, collisionCount, missedCount }: Timeline,
+): string | null {
+  if (isPast) return null;
+  if (collisionCount > 0) return t('plan.collisions', { count: collisionCount });
+  return missedCount > 0 ? t('plan.missed', { count: missedCount }) : null;
+}
+
 function describeUnplacedTasks(t: TFunction, tasks: UnplacedTaskView[]): string {
   const waitingCount = tasks.filter(({ reason }) => isOutsideWorkHours(reason)).length;
   const otherCount = tasks.length - waitingCount;
@@ -44,26 +53,40 @@ function describeUnplacedTasks(t: TFunction, tasks: UnplacedTaskView[]): string 
   ]);
 }
 
-function AlertButton({ label, actionLabel, onPress }: Action & { actionLabel?: string }) {
-  const { tones } = useTheme();
-  const isNarrow = useIsNarrow();
+function UnplacedButton({ date, tasks }: { date: LocalDate; tasks: UnplacedTaskView[] }) {
+  const t = useTranslate();
+  const { colors } = useTheme();
+  const openSheet = useOpenSheet();
+  const label = describeUnplacedTasks(t, tasks);
   return (
     <Touchable
-      aria-label={joinDetails([label, actionLabel])}
-      onPress={() => onPress()}
-      style={[styles.alert, { backgroundColor: tones.amber.tint }]}
+      aria-label={label}
+      onPress={() => openSheet(<UnplacedSheet date={date} />)}
+      style={[styles.unplaced, { backgroundColor: colors.card }]}
     >
       <Icon name="alert-circle" size={18} color="amber" />
       <Text preset="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={commonStyles.fill}>
         {label}
       </Text>
-      {actionLabel && !isNarrow && (
-        <Text preset="captionStrong" color="amber" isCompact>
-          {actionLabel}
-        </Text>
-      )}
-      <Icon name={actionLabel && isNarrow ? 'sync' : 'chevron-forward'} size={16} color="amber" />
+      {!useIsNarrow() && <Icon name="chevron-forward" size={16} color="secondary" />}
     </Touchable>
+  );
+}
+
+/** Names what calls for a rebuild, or else explains the plan. */
+function PlanStatus({ timeline }: { timeline: Timeline }) {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const warning = describeWarning(t, timeline);
+  return (
+    <Caption
+      aria-live="polite"
+      preset={warning ? 'captionStrong' : 'caption'}
+      color={warning ? 'amber' : 'secondary'}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    >
+      {warning ?? describePlan(t, formatter, timeline)}
+    </Caption>
   );
 }
 
@@ -76,25 +99,21 @@ export function RebuildBar({
   selectedDate: LocalDate;
 }) {
   const t = useTranslate();
-  const formatter = useFormatter();
-  const openSheet = useOpenSheet();
   const isNarrow = useIsNarrow();
   const { rebuildPlan } = usePlanActions();
-  const { isPast, missedCount, collisionCount } = timeline;
+  const { isPast } = timeline;
   const { date } = timeline.schedule.frame;
   const unplacedTasks = useQuery(listUnplacedTasks, date);
   const { isBusy, runBusyAction } = useBusyAction();
   const rebuildDate = () => runBusyAction(() => rebuildPlan(selectedDate, { isDateShown: true }));
+  const hasUnplacedTasks = !isPast && unplacedTasks.length > 0;
+  const status = <PlanStatus timeline={timeline} />;
   return (
     <Column gap={8} style={[commonStyles.inset, styles.bar]}>
-      <Row style={styles.summary}>
-        <Caption
-          aria-live="polite"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={commonStyles.fill}
-        >
-          {describePlan(t, formatter, timeline)}
-        </Caption>
+      <Row gap={8} style={styles.summary}>
+        <View style={commonStyles.fill}>
+          {hasUnplacedTasks ? <UnplacedButton date={date} tasks={unplacedTasks} /> : status}
+        </View>
         {!isPast && (
           <Button
             isSmall
@@ -105,23 +124,7 @@ export function RebuildBar({
           />
         )}
       </Row>
-      {!isPast && collisionCount + missedCount > 0 && (
-        <AlertButton
-          label={
-            collisionCount > 0
-              ? t('plan.collisions', { count: collisionCount })
-              : t('plan.missed', { count: missedCount })
-          }
-          actionLabel={t('plan.replan')}
-          onPress={rebuildDate}
-        />
-      )}
-      {!isPast && unplacedTasks.length > 0 && (
-        <AlertButton
-          label={describeUnplacedTasks(t, unplacedTasks)}
-          onPress={() => openSheet(<UnplacedSheet date={date} />)}
-        />
-      )}
+      {hasUnplacedTasks && status}
     </Column>
   );
 }
@@ -129,12 +132,12 @@ export function RebuildBar({
 const styles = StyleSheet.create({
   bar: { paddingTop: 2, paddingBottom: 10 },
   summary: { minHeight: MIN_TOUCH_SIZE },
-  alert: {
+  unplaced: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: GAP,
-    borderRadius: RADIUS.tile,
+    borderRadius: MIN_TOUCH_SIZE / 2,
   },
 });

@@ -14,6 +14,8 @@ import { joinDetails } from '@Locales/joinDetails';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
 import { StyleSheet, View } from 'react-native';
 
+import { countTitleLines } from './timelineScale';
+
 // The tile heights from which there is room for more than the title and the time.
 const PADDED_HEIGHT = 52;
 const DETAIL_HEIGHT = 70;
@@ -69,6 +71,7 @@ export function BlockTileContent({
   const isWide = !isInLane && !isNarrow;
   const isTall = height >= DETAIL_HEIGHT;
   const hasDetails = isActive && isTall && !isInLane;
+  const dueKey = view.isToday ? 'block.dueToday' : 'block.due';
   const besideButtons = [
     styles.line,
     { paddingRight: Math.max(0, buttonCount * MIN_TOUCH_SIZE - 10) },
@@ -97,7 +100,7 @@ export function BlockTileContent({
         preset={isInLane ? 'captionStrong' : 'label'}
         color={isActive ? 'text' : 'secondary'}
         isCompact
-        numberOfLines={isTall ? 2 : 1}
+        numberOfLines={countTitleLines(height)}
         style={[besideButtons, block.done && commonStyles.struck]}
       >
         {getBlockViewTitle(t, view)}
@@ -119,10 +122,7 @@ export function BlockTileContent({
       </Row>
       {hasDetails && height >= DUE_TAG_HEIGHT && dueDate && (
         <Row style={styles.detail}>
-          <Tag
-            tone="amber"
-            label={t(dueDate < block.date ? 'tasks.groups.overdue' : 'block.due')}
-          />
+          <Tag tone="amber" label={t(dueDate < block.date ? 'tasks.groups.overdue' : dueKey)} />
         </Row>
       )}
       {hasDetails && block.placementReason && (

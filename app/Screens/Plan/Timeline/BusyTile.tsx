@@ -7,9 +7,7 @@ import type { BusyTime } from '@UseCases/Plan/readTimeline';
 import { StyleSheet, View } from 'react-native';
 
 import { getLaneStyle, type Lane } from './assignLanes';
-
-/** The tile height from which the title can take two lines. */
-const TWO_LINE_HEIGHT = 70;
+import { countTitleLines } from './timelineScale';
 
 interface BusyTileProps {
   busy: BusyTime;
@@ -38,7 +36,7 @@ export function BusyTile({ busy, lane, top, height }: BusyTileProps) {
         </View>
       )}
       <View style={commonStyles.fill}>
-        <Caption preset="captionStrong" isCompact numberOfLines={height >= TWO_LINE_HEIGHT ? 2 : 1}>
+        <Caption preset="captionStrong" isCompact numberOfLines={countTitleLines(height)}>
           {busy.title || t('plan.busy')}
         </Caption>
         <Caption preset="small" isCompact>

@@ -2,7 +2,7 @@ import { MIN_TOUCH_SIZE } from '@Constants/layout';
 import { getLength, hasOverlap, type Interval } from '@Domain/Time/interval';
 import { ceilToStep, floorToStep } from '@Domain/Time/rounding';
 import { HOUR_MIN } from '@Domain/Time/units';
-import { uniq } from 'es-toolkit';
+import { clamp, uniq } from 'es-toolkit';
 import { interpolate } from 'react-native-reanimated';
 
 const POINTS_PER_MIN = 1.3;
@@ -10,6 +10,9 @@ const TILE_GAP = 4;
 /** The height of the shortest block: a touch target and the gap to the next block. */
 const MIN_ITEM_HEIGHT = MIN_TOUCH_SIZE + TILE_GAP;
 const TOP_PADDING = 12;
+const TITLE_LINE_HEIGHT = 20;
+/** Includes the tile's padding. */
+const TIME_ROW_HEIGHT = 30;
 
 // The left edges of the timeline's columns.
 export const CURVE_LEFT = 54;
@@ -62,4 +65,9 @@ export function getTileBox(scale: TimelineScale, { start, end }: Interval) {
     top: top + TILE_GAP / 2,
     height: Math.max(MIN_ITEM_HEIGHT, toOffset(scale, end) - top) - TILE_GAP,
   };
+}
+
+/** Returns how many lines of title fit above the time in a tile of `tileHeight`. */
+export function countTitleLines(tileHeight: number): number {
+  return clamp(Math.floor((tileHeight - TIME_ROW_HEIGHT) / TITLE_LINE_HEIGHT), 1, 4);
 }

@@ -89,14 +89,16 @@ export const TaskRow = memo(function TaskRow({
               <TaskDetail
                 tone={task.dueDate < today ? 'red' : 'amber'}
                 icon="alarm"
-                label={`${t('tasks.dueDate')}: ${formatRelativeDate(task.dueDate, today)}`}
+                label={t('tasks.dueOn', { date: formatRelativeDate(task.dueDate, today) })}
               />
             )}
             {task.earliestDate && task.earliestDate > today && (
               <TaskDetail
                 tone="teal"
                 icon="hourglass"
-                label={`${t('tasks.earliestDate')}: ${formatRelativeDate(task.earliestDate, today)}`}
+                label={t('tasks.earliestOn', {
+                  date: formatRelativeDate(task.earliestDate, today),
+                })}
               />
             )}
             {task.priority === 'high' && (

@@ -6,7 +6,7 @@ import { useAppContext, useTheme, useTranslate } from '@Contexts/contexts';
 import { findImageUri } from '@UseCases/Vision/visionCards';
 import { Image, StyleSheet } from 'react-native';
 
-/** Fills its parent. A missing file shows a placeholder. */
+/** Fills its parent, with a blurred copy around a contained photo. A missing file shows a placeholder. */
 export function CardImage({
   imageName,
   resizeMode,
@@ -31,13 +31,24 @@ export function CardImage({
           <Caption isCentered>{t('vision.missing')}</Caption>
         </>
       ) : (
-        <Image
-          aria-hidden
-          source={{ uri }}
-          resizeMode={resizeMode}
-          resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
-        />
+        <>
+          {resizeMode === 'contain' && (
+            <Image
+              aria-hidden
+              source={{ uri }}
+              blurRadius={30}
+              resizeMethod="resize"
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          <Image
+            aria-hidden
+            source={{ uri }}
+            resizeMode={resizeMode}
+            resizeMethod="resize"
+            style={StyleSheet.absoluteFill}
+          />
+        </>
       )}
     </Column>
   );
