@@ -1,4 +1,4 @@
-import { COMPACT_FONT_SCALE } from '@Constants/layout';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '@Constants/layout';
 import type { ColorName } from '@Constants/theme';
 import { getTextColorStyles, TEXT_PRESETS, type TextPreset } from '@Constants/typography';
 import { FontScaleContext, useTheme } from '@Contexts/contexts';
@@ -28,7 +28,7 @@ export function Text({
   // Android scales `lineHeight` past `maxFontSizeMultiplier`, so both sizes are scaled here.
   const scale = Math.min(
     use(FontScaleContext),
-    maxFontSizeMultiplier ?? (isCompact ? COMPACT_FONT_SCALE : 2),
+    maxFontSizeMultiplier ?? (isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE),
   );
   const { fontSize, lineHeight } = TEXT_PRESETS[preset];
   return (

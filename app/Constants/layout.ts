@@ -12,3 +12,4 @@ export const MOTION_MS = 260;
 export const LONG_PRESS_MS = 300;
 /** The limit of system text scaling where the layout has a fixed size, such as in a chart. */
 export const COMPACT_FONT_SCALE = 1.15;
+export const MAX_FONT_SCALE = 2;

@@ -8,9 +8,9 @@ import {
 } from '@Domain/Time/localDate';
 import { between, eq, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { memoize } from 'es-toolkit';
 
 import type { Database } from './database';
+import { defineStatement } from './preparedStatements';
 import { getTableCache } from './readCache';
 
 /** A larger result or range comes from an import or an export, and is read once. */
@@ -25,9 +25,8 @@ type BuildStatement<Result> = (database: Database) => {
 
 let queryCount = 0;
 
-/** Building a statement costs drizzle more than SQLite needs to run it, so each is built once. */
 function createPreparedQuery<Result>(buildStatement: BuildStatement<Result>) {
-  const getStatement = memoize((database: Database) => buildStatement(database).prepare());
+  const getStatement = defineStatement(buildStatement);
   return (database: Database, values: PlaceholderValues) => getStatement(database).all(values);
 }
 

@@ -3,10 +3,11 @@ import { getTableConfig, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm
 import { chunk, mapValues, memoize, once, pick } from 'es-toolkit';
 
 import type { Database } from './database';
+import { defineStatement } from './preparedStatements';
 import { invalidateRow, invalidateTable } from './readCache';
 import * as schema from './schema';
 
-// The statements that write. Like the queries, each is built once per database.
+// The statements that write.
 
 const INSERT_BATCH_SIZE = 100;
 
@@ -20,7 +21,7 @@ export function createUpsert<Table extends SQLiteTable>(
   table: Table,
   ...keyColumns: SQLiteColumn[]
 ) {
-  const getStatement = memoize((database: Database) =>
+  const getStatement = defineStatement((database) =>
     database
       .insert<SQLiteTable>(table)
       .values(createPlaceholders(table))
@@ -30,8 +31,7 @@ export function createUpsert<Table extends SQLiteTable>(
           getTableColumns<SQLiteTable>(table),
           ({ name }) => sql`excluded.${sql.identifier(name)}`,
         ),
-      })
-      .prepare(),
+      }),
   );
   const keyNames = keyColumns.map(({ name }) => name);
   return (database: Database, row: Row<Table>) => {
@@ -83,11 +83,8 @@ function listReferencingTables(table: SQLiteTable): SQLiteTable[] {
 
 export function createDelete(table: SQLiteTable, keyColumn: SQLiteColumn) {
   const getReferencingTables = once(() => listReferencingTables(table));
-  const getStatement = memoize((database: Database) =>
-    database
-      .delete(table)
-      .where(eq(keyColumn, sql.placeholder('key')))
-      .prepare(),
+  const getStatement = defineStatement((database) =>
+    database.delete(table).where(eq(keyColumn, sql.placeholder('key'))),
   );
   return (database: Database, key: string) => {
     invalidateRow(database, table, { [keyColumn.name]: key });

@@ -140,7 +140,7 @@ test('the signal about a meeting over a running block rebuilds the day', async (
 
   await pressControl('1 block collides with your calendar.');
 
-  expect(readTimeline(context, TODAY).collisionCount).toBe(0);
+  expect(readTimeline(context, TODAY).collidingIds).toHaveLength(0);
 });
 
 test('Up next shows a calendar event', async () => {

@@ -6,9 +6,10 @@ import { Touchable } from '@Components/Touchable';
 import type { IconName } from '@Constants/categories';
 import { MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
 import type { ToneName } from '@Constants/theme';
-import { useTheme } from '@Contexts/contexts';
+import { FontScaleContext, useTheme } from '@Contexts/contexts';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import type { FieldProps } from '@Hooks/useValidatedForm';
+import { use } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { Field } from './Field';
@@ -60,6 +61,7 @@ export function SegmentedField<Value>({
                 preset={isNarrow ? 'captionStrong' : 'label'}
                 color={color}
                 isCompact
+                maxFontSizeMultiplier={1.3}
                 style={commonStyles.shrink}
               >
                 {choice.label}
@@ -83,7 +85,11 @@ export function ChipField<Value>({
   onChange,
   error,
 }: ChoiceFieldProps<Value> & { columnCount?: number }) {
-  const columnStyle: ViewStyle = { flexBasis: columnCount ? `${90 / columnCount}%` : 'auto' };
+  // Large text leaves fewer columns.
+  const fontScale = use(FontScaleContext);
+  const columnStyle: ViewStyle = {
+    flexBasis: columnCount ? `${(90 * Math.max(1, fontScale)) / columnCount}%` : 'auto',
+  };
   const { colors, tones } = useTheme();
   return (
     <Field label={isLabelHidden ? undefined : label} error={error}>
@@ -132,5 +138,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
   },
   segment: { flexBasis: 0 },
-  chip: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 3 },
+  chip: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 3, paddingVertical: 4 },
 });

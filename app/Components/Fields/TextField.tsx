@@ -1,4 +1,5 @@
 import { Caption } from '@Components/Text';
+import { MAX_FONT_SCALE } from '@Constants/layout';
 import { TEXT_PRESETS } from '@Constants/typography';
 import { useTheme } from '@Contexts/contexts';
 import type { FieldProps } from '@Hooks/useValidatedForm';
@@ -37,7 +38,7 @@ export function TextField({
           placeholderTextColor={colors.secondary}
           cursorColor={colors.link}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           value={value}
           onChangeText={onChange}

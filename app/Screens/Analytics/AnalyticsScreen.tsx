@@ -1,4 +1,5 @@
 import { SeriesCard } from '@Components/Charts/SeriesCard';
+import { DeferredMount } from '@Components/DeferredMount';
 import { Disclaimer } from '@Components/Disclaimer';
 import { EmptyState } from '@Components/EmptyState';
 import { SegmentedField } from '@Components/Fields/ChoiceFields';
@@ -22,6 +23,9 @@ import { useDeferredValue, useState } from 'react';
 import { CorrelationCard } from './Components/CorrelationCard';
 
 type AnalyticsView = 'week' | 'quarter' | 'correlations';
+
+/** Further cards with a scatter chart start below the viewport. */
+const VISIBLE_SCATTER_COUNT = 2;
 
 function ScoreCharts({ dayCount }: { dayCount: number }) {
   const t = useTranslate();
@@ -64,8 +68,13 @@ function Correlations() {
   return (
     <>
       <Caption>{t('analytics.noCause')}</Caption>
-      {correlations.map((correlation) => (
-        <CorrelationCard key={correlation.name} correlation={correlation} />
+      {correlations.map((correlation, index) => (
+        <DeferredMount
+          key={correlation.name}
+          isDeferred={index >= VISIBLE_SCATTER_COUNT && correlation.verdict !== 'tooFewDays'}
+        >
+          <CorrelationCard correlation={correlation} />
+        </DeferredMount>
       ))}
     </>
   );

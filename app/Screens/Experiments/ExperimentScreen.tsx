@@ -4,8 +4,7 @@ import { SeriesCard } from '@Components/Charts/SeriesCard';
 import { Disclaimer } from '@Components/Disclaimer';
 import { Notice } from '@Components/Notice';
 import { ScreenBody, ScreenFrame } from '@Components/Screen';
-import { Row } from '@Components/Stack';
-import { StatTile } from '@Components/StatTile';
+import { StatRow, StatTile } from '@Components/StatTile';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES, type Category } from '@Constants/categories';
 import { useFormatter, useTranslate } from '@Contexts/contexts';
@@ -82,7 +81,7 @@ function ExperimentBody({ experimentId }: { experimentId: string }) {
       />
       {status !== 'cancelled' && (
         <>
-          <Row gap={8} align="stretch">
+          <StatRow>
             {(['before', 'during'] as const).map((period) => {
               const { average, dayCount } = comparison[period];
               return (
@@ -95,7 +94,7 @@ function ExperimentBody({ experimentId }: { experimentId: string }) {
                 />
               );
             })}
-          </Row>
+          </StatRow>
           <SeriesCard
             metric={metric}
             series={series}

@@ -4,7 +4,7 @@ import { Notice } from '@Components/Notice';
 import { ScreenBody, ScreenFrame } from '@Components/Screen';
 import { ChoiceSheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
-import { StatTile } from '@Components/StatTile';
+import { StatRow, StatTile } from '@Components/StatTile';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
 import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
@@ -124,7 +124,7 @@ function HabitBody({ habitId }: { habitId: string }) {
           }}
         />
       )}
-      <Row gap={8} align="stretch">
+      <StatRow>
         <StatTile label={t('habits.currentStreak')} value={String(streak)} color="orange" />
         <StatTile label={t('habits.bestStreak')} value={String(bestStreak)} />
         <StatTile
@@ -132,7 +132,7 @@ function HabitBody({ habitId }: { habitId: string }) {
           value={formatPercent(t, completionPercent)}
           color="green"
         />
-      </Row>
+      </StatRow>
       <ListCard>
         <HabitWeek habit={habit} days={days.slice(-7)} isEditable={isEditable} />
         {isEditable && (

@@ -19,7 +19,7 @@ import { HabitCard } from './Components/HabitCard';
 import { HabitSheet } from './HabitSheet';
 
 // Estimates that size the first render to the viewport.
-const LIST_TOP = 190;
+const LIST_TOP = 183;
 const CARD_PITCH = 131;
 
 function HabitList({ canAdd, addAction }: { canAdd: boolean; addAction: Action }) {

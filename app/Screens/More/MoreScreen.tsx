@@ -3,7 +3,7 @@ import { describePeak } from '@Components/Charts/EnergyChart';
 import { DeferredMount } from '@Components/DeferredMount';
 import { Icon } from '@Components/Icon';
 import { ListRow } from '@Components/ListRow';
-import { Screen } from '@Components/Screen';
+import { ScreenBody, ScreenFrame } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
 import { TabHeader } from '@Components/TabHeader';
 import { Tag } from '@Components/Tag';
@@ -145,10 +145,12 @@ function MoreList() {
 export function MoreScreen() {
   const t = useTranslate();
   return (
-    <Screen header={<TabHeader overline={t('more.overline')} title={t('tabs.More')} />}>
+    <ScreenFrame header={<TabHeader overline={t('more.overline')} title={t('tabs.More')} />}>
       <DeferredMount>
-        <MoreList />
+        <ScreenBody>
+          <MoreList />
+        </ScreenBody>
       </DeferredMount>
-    </Screen>
+    </ScreenFrame>
   );
 }

@@ -101,6 +101,7 @@ function PremiumStatus({ entitlement, isNew }: { entitlement: Entitlement; isNew
 function Offer({ source }: { source: PromptName }) {
   const t = useTranslate();
   const isNarrow = useIsNarrow();
+  const leaveScreen = useLeaveScreen();
   const { isBusy, runBusyAction } = useBusyAction();
   const { status, data: products = [], reloadQuery } = useDeviceQuery(fetchProducts);
   const [selectedId, setSelectedId] = useState<ProductId>('yearly');
@@ -124,7 +125,8 @@ function Offer({ source }: { source: PromptName }) {
         (product || outcome) && (
           <>
             <OutcomeNotice outcome={outcome} />
-            {product && (
+            {outcome === 'pending' && <Button label={t('common.continue')} onPress={leaveScreen} />}
+            {product && outcome !== 'pending' && (
               <>
                 <Caption preset="small" isCentered>
                   {describePrice(t, product)}

@@ -5,8 +5,7 @@ import { Disclaimer } from '@Components/Disclaimer';
 import { RatingField } from '@Components/Fields/RatingField';
 import { Screen } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
-import { Row } from '@Components/Stack';
-import { StatTile } from '@Components/StatTile';
+import { StatRow, StatTile } from '@Components/StatTile';
 import { Caption, Text } from '@Components/Text';
 import { showToast } from '@Components/Toast';
 import { CATEGORIES } from '@Constants/categories';
@@ -113,7 +112,7 @@ export function ShutdownScreen() {
         <Caption>{formatDate(date, 'full')}</Caption>
         <Text preset="title">{t('shutdown.headline')}</Text>
       </View>
-      <Row gap={8} align="stretch">
+      <StatRow>
         <StatTile label={t('metrics.integrity')} value={String(scores.integrity)} color="teal" />
         <StatTile label={t('metrics.bodyBattery')} value={String(scores.bodyBattery)} color="sky" />
         <StatTile
@@ -121,7 +120,7 @@ export function ShutdownScreen() {
           value={formatHours(scores.focusMin)}
           color="indigo"
         />
-      </Row>
+      </StatRow>
       <Disclaimer />
       <DayReview date={date} />
       <RatingField scale="energy" value={energy} onChange={setEnergy} />

@@ -63,9 +63,9 @@ test('a new event on a block is a collision until the next rebuild', async () =>
   const context = await createTestContext();
   rebuildDay(context);
   await addMeetings(context, '19:00-19:30');
-  expect(readTimeline(context, TODAY).collisionCount).toBe(1);
+  expect(readTimeline(context, TODAY).collidingIds).toHaveLength(1);
 
   rebuildDay(context);
 
-  expect(readTimeline(context, TODAY).collisionCount).toBe(0);
+  expect(readTimeline(context, TODAY).collidingIds).toHaveLength(0);
 });

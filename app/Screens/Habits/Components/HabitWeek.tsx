@@ -4,11 +4,13 @@ import { Row } from '@Components/Stack';
 import { Caption } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import type { IconName } from '@Constants/categories';
+import type { Theme } from '@Constants/theme';
 import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import type { Habit } from '@Domain/Habits/habit';
 import type { HabitDay } from '@Domain/Habits/habitDay';
+import { memoize } from 'es-toolkit';
 import { memo } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useChangeHabitStatus } from '../hooks/useChangeHabitStatus';
 
@@ -16,6 +18,16 @@ const STATE_ICONS: Partial<Record<HabitDay['state'], IconName>> = {
   done: 'checkmark',
   skipped: 'play-skip-forward',
 };
+
+const getStateStyles = memoize(({ colors, tones }: Theme) =>
+  StyleSheet.create({
+    done: { backgroundColor: tones.green.fill },
+    skipped: { backgroundColor: colors.field },
+    missed: { borderWidth: 1.5, borderColor: colors.switchTrack },
+    due: { borderWidth: 1.5, borderColor: tones.green.text },
+    notDue: { backgroundColor: colors.switchTrack, transform: [{ scale: 0.18 }] },
+  }),
+);
 
 interface HabitWeekProps {
   habit: Habit;
@@ -30,16 +42,9 @@ const DayButton = memo(function DayButton({
   isEditable,
 }: Omit<HabitWeekProps, 'days'> & HabitDay) {
   const t = useTranslate();
-  const { colors, tones } = useTheme();
+  const stateStyles = getStateStyles(useTheme());
   const { formatDate } = useFormatter();
   const changeStatus = useChangeHabitStatus(habit);
-  const stateStyles: Record<HabitDay['state'], ViewStyle> = {
-    done: { backgroundColor: tones.green.fill },
-    skipped: { backgroundColor: colors.field },
-    missed: { borderWidth: 1.5, borderColor: colors.switchTrack },
-    due: { borderWidth: 1.5, borderColor: tones.green.text },
-    notDue: { backgroundColor: colors.switchTrack, transform: [{ scale: 0.18 }] },
-  };
   const icon = STATE_ICONS[state];
   return (
     <Touchable

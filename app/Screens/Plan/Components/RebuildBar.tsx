@@ -37,10 +37,10 @@ function describePlan(t: TFunction, { formatDuration }: Formatter, timeline: Tim
 
 function describeWarning(
   t: TFunction,
-  { isPast, collisionCount, missedCount }: Timeline,
+  { isPast, collidingIds, missedCount }: Timeline,
 ): string | null {
   if (isPast) return null;
-  if (collisionCount > 0) return t('plan.collisions', { count: collisionCount });
+  if (collidingIds.length > 0) return t('plan.collisions', { count: collidingIds.length });
   return missedCount > 0 ? t('plan.missed', { count: missedCount }) : null;
 }
 

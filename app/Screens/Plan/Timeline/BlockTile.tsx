@@ -19,6 +19,7 @@ import { BlockSheet } from '../BlockEdit/BlockSheet';
 import { getLaneStyle } from './assignLanes';
 import { BlockTileContent } from './BlockTileContent';
 import type { BlockDrag } from './dragGeometry';
+import { useTileZoom } from './useTileZoom';
 
 const GLIDE_TIMING = { duration: MOTION_MS };
 const SNAP_TIMING = { duration: 60 };
@@ -42,6 +43,8 @@ interface BlockTileProps {
   laneCount: number;
   isNarrow: boolean;
   drag: SharedValue<BlockDrag | null>;
+  /** A calendar event overlaps the block. */
+  isColliding: boolean;
   isLifted: boolean;
   isRefused: boolean;
   onMove: (view: BlockView, interval: Interval) => unknown;
@@ -57,6 +60,7 @@ export const BlockTile = memo(function BlockTile({
   laneCount,
   isNarrow,
   drag,
+  isColliding,
   isLifted,
   isRefused,
   onMove,
@@ -66,6 +70,7 @@ export const BlockTile = memo(function BlockTile({
   const { colors, tones } = useTheme();
   const { formatInterval } = useFormatter();
   const openSheet = useOpenSheet();
+  const zoom = useTileZoom();
   const { block } = view;
   const { id } = block;
   const title = getBlockViewTitle(t, view);
@@ -85,8 +90,6 @@ export const BlockTile = memo(function BlockTile({
   });
   const liftedStyle = isLifted && {
     zIndex: 1,
-    outlineStyle: 'solid' as const,
-    outlineWidth: 2,
     outlineColor: isRefused ? tones.red.fill : tone.fill,
     boxShadow: `0 8px 20px ${colors.shadow}`,
   };
@@ -103,6 +106,8 @@ export const BlockTile = memo(function BlockTile({
         styles.tile,
         getLaneStyle(laneIndex, laneCount),
         { backgroundColor: colors.background },
+        (isColliding || isLifted) && styles.outlined,
+        isColliding && { outlineColor: tones.amber.fill },
         liftedStyle,
         boxStyle,
       ]}
@@ -132,7 +137,7 @@ export const BlockTile = memo(function BlockTile({
           <BlockTileContent
             view={view}
             interval={interval}
-            height={height}
+            height={height / zoom}
             isInLane={laneCount > 1}
             isNarrow={isNarrow}
             buttonCount={Number(offersSkip) + Number(offersCheck)}
@@ -163,6 +168,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
     overflow: 'hidden',
   },
+  outlined: { outlineStyle: 'solid', outlineWidth: 2 },
   opaque: { opacity: 1 },
   grip: {
     position: 'absolute',

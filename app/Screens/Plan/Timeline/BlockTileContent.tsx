@@ -15,6 +15,7 @@ import type { BlockView } from '@UseCases/Plan/describeBlocks';
 import { StyleSheet, View } from 'react-native';
 
 import { countTitleLines } from './timelineScale';
+import { MAX_TILE_FONT_SCALE } from './useTileZoom';
 
 // The tile heights from which there is room for more than the title and the time.
 const PADDED_HEIGHT = 52;
@@ -45,6 +46,7 @@ function DemandBars({ demand, color }: { demand: Demand; color: string }) {
 interface BlockTileContentProps {
   view: BlockView;
   interval: Interval;
+  /** Without the zoom for large text. */
   height: number;
   /** The tile shares the timeline's width with another. */
   isInLane: boolean;
@@ -100,6 +102,7 @@ export function BlockTileContent({
         preset={isInLane ? 'captionStrong' : 'label'}
         color={isActive ? 'text' : 'secondary'}
         isCompact
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
         numberOfLines={countTitleLines(height)}
         style={[besideButtons, block.done && commonStyles.struck]}
       >
@@ -111,6 +114,7 @@ export function BlockTileContent({
           preset="small"
           color={view.isMissed ? 'amber' : tone}
           isCompact
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
           style={commonStyles.shrink}
         >
           {describeTime()}
@@ -126,7 +130,13 @@ export function BlockTileContent({
         </Row>
       )}
       {hasDetails && block.placementReason && (
-        <Caption preset="small" isCompact numberOfLines={2} style={styles.detail}>
+        <Caption
+          preset="small"
+          isCompact
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+          numberOfLines={2}
+          style={styles.detail}
+        >
           {t(`block.reasons.${block.placementReason}`)}
         </Caption>
       )}

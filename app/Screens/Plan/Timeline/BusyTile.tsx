@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getLaneStyle, type Lane } from './assignLanes';
 import { countTitleLines } from './timelineScale';
+import { MAX_TILE_FONT_SCALE, useTileZoom } from './useTileZoom';
 
 interface BusyTileProps {
   busy: BusyTime;
@@ -20,6 +21,7 @@ interface BusyTileProps {
 export function BusyTile({ busy, lane, top, height }: BusyTileProps) {
   const t = useTranslate();
   const { colors } = useTheme();
+  const zoom = useTileZoom();
   const { formatInterval, formatMinute } = useFormatter();
   return (
     <View
@@ -36,10 +38,15 @@ export function BusyTile({ busy, lane, top, height }: BusyTileProps) {
         </View>
       )}
       <View style={commonStyles.fill}>
-        <Caption preset="captionStrong" isCompact numberOfLines={countTitleLines(height)}>
+        <Caption
+          preset="captionStrong"
+          isCompact
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+          numberOfLines={countTitleLines(height / zoom)}
+        >
           {busy.title || t('plan.busy')}
         </Caption>
-        <Caption preset="small" isCompact>
+        <Caption preset="small" isCompact maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
           {lane.count < 3 ? formatInterval(busy) : formatMinute(busy.start)}
         </Caption>
       </View>

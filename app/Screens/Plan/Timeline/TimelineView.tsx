@@ -37,6 +37,7 @@ import {
 } from './timelineScale';
 import { useBlockDrag } from './useBlockDrag';
 import { useOpeningScroll } from './useOpeningScroll';
+import { useTileZoom } from './useTileZoom';
 
 /** The time that stays visible above the now line when the timeline opens. */
 const LEAD_MIN = 40;
@@ -49,6 +50,7 @@ export function TimelineView({ timeline, today }: { timeline: Timeline; today: L
   const { announceEdit, changeBlockStatus } = usePlanActions();
   const nowMin = useQuery(getNowMin);
   const isNarrow = useIsNarrow();
+  const zoom = useTileZoom();
   const coveredHeight = useBottomClearance();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const touchY = useRef(0);
@@ -59,8 +61,8 @@ export function TimelineView({ timeline, today }: { timeline: Timeline; today: L
   const { date } = frame;
   const isToday = date === today;
   const { scale, lanes, busyIntervals } = useMemo(
-    () => layOutTimeline(frame, views, busyTimes),
-    [frame, views, busyTimes],
+    () => layOutTimeline(frame, views, busyTimes, zoom),
+    [frame, views, busyTimes, zoom],
   );
   const contentHeight = toOffset(scale, getScaleBounds(scale).end) + coveredHeight;
 
@@ -152,6 +154,7 @@ export function TimelineView({ timeline, today }: { timeline: Timeline; today: L
                     laneCount={lanes[index].count}
                     isNarrow={isNarrow}
                     drag={drag}
+                    isColliding={timeline.collidingIds.includes(id)}
                     isLifted={id === draggedId}
                     isRefused={id === draggedId && isRefused}
                     onMove={dropBlock}
@@ -168,14 +171,14 @@ export function TimelineView({ timeline, today }: { timeline: Timeline; today: L
 }
 
 /** `lanes` holds the lanes of `views`, followed by those of `busyTimes`. */
-function layOutTimeline(frame: DayFrame, views: BlockView[], busyTimes: BusyTime[]) {
+function layOutTimeline(frame: DayFrame, views: BlockView[], busyTimes: BusyTime[], zoom: number) {
   const busyIntervals = busyTimes.map((busy) =>
     intersectIntervals(busy, { start: frame.startMin, end: frame.endMin }),
   );
   const intervals = [...views.map(({ interval }) => interval), ...busyIntervals];
   return {
     busyIntervals,
-    scale: createTimelineScale(getWakingInterval(frame), intervals),
+    scale: createTimelineScale(getWakingInterval(frame), intervals, zoom),
     lanes: assignLanes(intervals),
   };
 }

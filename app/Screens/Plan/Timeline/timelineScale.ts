@@ -25,7 +25,11 @@ export interface TimelineScale {
 }
 
 /** Covers the whole hours around `waking` and `items`, and stretches time under short items. */
-export function createTimelineScale(waking: Interval, items: Interval[]): TimelineScale {
+export function createTimelineScale(
+  waking: Interval,
+  items: Interval[],
+  zoom: number,
+): TimelineScale {
   const edges = [waking, ...items].flatMap(({ start, end }) => [start, end]);
   const bounds = [
     floorToStep(Math.min(...edges), HOUR_MIN),
@@ -38,7 +42,9 @@ export function createTimelineScale(waking: Interval, items: Interval[]): Timeli
     const densities = items
       .filter((item) => hasOverlap(item, segment))
       .map((item) => MIN_ITEM_HEIGHT / getLength(item));
-    offsets.push(offsets[index] + getLength(segment) * Math.max(POINTS_PER_MIN, ...densities));
+    offsets.push(
+      offsets[index] + zoom * getLength(segment) * Math.max(POINTS_PER_MIN, ...densities),
+    );
   });
   return { minutes, offsets };
 }
