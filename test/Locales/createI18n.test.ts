@@ -15,3 +15,7 @@ test.each([
 ])('the Ukrainian plural of %i is "%s" without native Intl.PluralRules', (count, expected) => {
   expect(createI18n('uk').t('paywall.trial', { count })).toContain(`${expected} `);
 });
+
+test('a Ukrainian relative date is lowercase inside a sentence', () => {
+  expect(createI18n('uk').t('tasks.dueOn', { date: 'Сьогодні' })).toBe('Термін: сьогодні');
+});

@@ -76,6 +76,14 @@ test('a pending purchase says so until it is approved', async () => {
   expect(screen.getByText('Welcome to Premium')).toBeOnTheScreen();
 });
 
+test('a pending purchase is not offered again', async () => {
+  await openPaywall('pending');
+
+  await pressControl('Start free trial');
+
+  expect(screen.queryByText('Start free trial')).toBeNull();
+});
+
 test('a restore without a purchase says so', async () => {
   await openPaywall('sandbox');
 

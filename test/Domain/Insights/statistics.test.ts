@@ -1,6 +1,6 @@
 import { comparePeriods } from '@Domain/Insights/comparePeriods';
 import { correlateSeries } from '@Domain/Insights/correlation';
-import { type DailyValue } from '@Domain/Insights/series';
+import { type DailyValue, listWeeklyAverages } from '@Domain/Insights/series';
 import { shiftDate } from '@Domain/Time/localDate';
 import { range } from 'es-toolkit';
 
@@ -79,5 +79,17 @@ describe('comparePeriods', () => {
       during: { average: 90, dayCount: 3 },
       verdict: 'tooLittleData',
     });
+  });
+});
+
+describe('listWeeklyAverages', () => {
+  test('a value counts for seven days', () => {
+    const averages = listWeeklyAverages(toSeries([70, 0, 0, 0, 0, 0, 0, 0]));
+
+    expect(averages.slice(-2)).toEqual([10, 0]);
+  });
+
+  test('a gap stays a gap and does not count as zero', () => {
+    expect(listWeeklyAverages(toSeries([10, null, 20]))).toEqual([10, null, 15]);
   });
 });

@@ -5,10 +5,12 @@ import { saveCheckIn } from '@UseCases/CheckIn/saveCheckIn';
 import { syncHealth } from '@UseCases/Health/syncHealth';
 import { listCorrelations, listScoreSeries } from '@UseCases/Insights/readSeries';
 import { logIntake } from '@UseCases/Intake/logIntake';
+import { closeDay } from '@UseCases/Shutdown/closeDay';
 import { range } from 'es-toolkit';
 
-import { createTestContext, type TestContext } from '../../support/createTestContext';
+import { createTestContext, type TestContext, TOMORROW } from '../../support/createTestContext';
 import { CHECK_IN_INPUT } from '../../support/dataRecords';
+import { createBlock, setClock, storeBlocks } from '../../support/dayFixtures';
 
 const getCorrelation = (context: TestContext, pairName: string) =>
   listCorrelations(context).find(({ name }) => name === pairName)!;
@@ -83,4 +85,30 @@ test('the energy of a day is the mean of its ratings', async () => {
   logMood(context, { mood: 1, energy: null });
 
   expect(getCorrelation(context, 'sleepEnergy').points).toEqual([[450, 3.5]]);
+});
+
+describe('the Integrity average', () => {
+  /** Yesterday scored 56, and today has 0 so far. */
+  async function createTwoDays() {
+    const context = await createTestContext();
+    storeBlocks(context, createBlock('09:00', 60, { done: true }));
+    setClock(context, '08:00', TOMORROW);
+    saveCheckIn(context, CHECK_IN_INPUT);
+    return context;
+  }
+
+  const readAverage = (context: TestContext) =>
+    listScoreSeries(context, 7).find(({ metric }) => metric === 'integrity')?.average;
+
+  test('leaves out an unfinished day', async () => {
+    expect(readAverage(await createTwoDays())).toBe(56);
+  });
+
+  test('includes today once it is closed', async () => {
+    const context = await createTwoDays();
+
+    closeDay(context, TOMORROW);
+
+    expect(readAverage(context)).toBe(28);
+  });
 });

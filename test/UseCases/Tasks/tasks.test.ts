@@ -39,6 +39,19 @@ test('tasks are grouped as overdue, today, upcoming and completed', async () => 
   ]);
 });
 
+test('planned tasks are listed in the order of their blocks, before the others', async () => {
+  const context = await createTestContext();
+  addTask(context, 'Second', { dueDate: TODAY });
+  addTask(context, 'First');
+  rebuildDay(context, TODAY);
+  dragBlock(context, getBlock(context, 'Second'), '21:00-21:30');
+  addTask(context, 'Unplanned', { dueDate: TODAY });
+
+  const [{ data }] = readTaskGroups(context);
+
+  expect(data.map(({ task }) => task.title)).toEqual(['First', 'Second', 'Unplanned']);
+});
+
 test('only the minutes that are not ticked are planned on the next day', async () => {
   const { context } = await planTask({ durationMin: 180 });
   setBlockStatus(context, getBlock(context, 'Report'), 'done');
