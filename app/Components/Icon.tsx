@@ -5,7 +5,7 @@ import { getTextColorStyles } from '@Constants/typography';
 import { useTheme } from '@Contexts/contexts';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memoize } from 'es-toolkit';
-import { StyleSheet, Text, View } from 'react-native';
+import { type StyleProp, StyleSheet, Text, type TextStyle, View } from 'react-native';
 
 import { commonStyles } from './commonStyles';
 
@@ -22,16 +22,17 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
+  style?: StyleProp<TextStyle>;
 }
 
 /** `App` loads the font, so this skips the `Ionicons` component and its check on each mount. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+export function Icon({ name, size = 20, color = 'text', style }: IconProps) {
   const theme = useTheme();
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[getGlyphStyle(size), getTextColorStyles(theme)[color]]}
+      style={[getGlyphStyle(size), getTextColorStyles(theme)[color], style]}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>

@@ -1,7 +1,7 @@
 import { CurrentSheetProvider, SheetDismissalProvider, useOpenSheet } from '@Contexts/contexts';
 import { scheduleIdleTask } from '@Hooks/scheduleIdleTask';
 import { useBackButton } from '@Hooks/useBackButton';
-import { type ReactElement, startTransition, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactElement, startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { commonStyles } from './commonStyles';
@@ -23,13 +23,18 @@ export function SheetFrame({ id, element, isClosing, isTopmost, onClose }: Sheet
   const openSheet = useOpenSheet();
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isPanelPreloaded, setIsPanelPreloaded] = useState(false);
-  const content = useDeferredValue(element);
+  const [content, setContent] = useState<ReactElement | null>(null);
   const isOpen = element !== null && !isClosing;
 
   const closeSheet = () => onClose(id);
   const requestClose = () =>
     hasUnsavedChanges ? openSheet(<DiscardSheet onDiscard={closeSheet} />) : closeSheet();
   useBackButton(requestClose, isOpen);
+  // The content follows the backdrop in one task. A transition would yield to every animation frame.
+  useEffect(() => {
+    const timeout = setTimeout(() => setContent(element));
+    return () => clearTimeout(timeout);
+  }, [element]);
   useEffect(() => scheduleIdleTask(() => startTransition(() => setIsPanelPreloaded(true))), []);
 
   return (

@@ -3,7 +3,7 @@ import { GAP, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
 import { useTheme } from '@Contexts/contexts';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useNavigation } from '@react-navigation/native';
-import { startTransition, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -28,11 +28,14 @@ export interface Toast {
   isUrgent?: boolean;
 }
 
+let pendingToastTimeout: ReturnType<typeof setTimeout> | undefined;
+
 export function showToast(toast: Toast): void {
   const displayToast = () =>
     showMessage({ ...toast, duration: toast.action ? ACTION_DURATION_MS : DURATION_MS });
+  clearTimeout(pendingToastTimeout);
   if (toast.isUrgent) displayToast();
-  else startTransition(displayToast);
+  else pendingToastTimeout = setTimeout(displayToast);
   AccessibilityInfo.announceForAccessibility(
     [toast.message, toast.description].filter(Boolean).join('. '),
   );

@@ -2,11 +2,7 @@ import type { AppContext } from '@UseCases/context';
 import { useRef, useState } from 'react';
 
 import { useRunAction } from './useRunAction';
-
-/** Lets a busy indicator paint before synchronous work blocks the thread. */
-function waitForPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-}
+import { waitForPaint } from './waitForPaint';
 
 /** Like `useRunAction`, for an action that takes long enough to need a busy state. */
 export function useBusyAction() {

@@ -5,7 +5,9 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { ADD_BUTTON_RISE, MIN_TOUCH_SIZE, RADIUS, TAB_BAR_HEIGHT } from '@Constants/layout';
 import { useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
+import { waitForPaint } from '@Hooks/waitForPaint';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
 
@@ -69,9 +71,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { width } = useWindowDimensions();
   const openSheet = useOpenSheet();
   useIdlePreload(navigation);
-  const selectedName = state.routeNames[state.index];
+  const [pendingName, setPendingName] = useState<keyof TabParams | null>(null);
+  const selectedName = pendingName ?? state.routeNames[state.index];
   const height = TAB_BAR_HEIGHT + insets.bottom;
-  const selectTab = (name: keyof TabParams) => navigation.navigate(name);
+
+  /** The bar marks the tab one frame before its screen is drawn. */
+  async function selectTab(name: keyof TabParams) {
+    setPendingName(name);
+    await waitForPaint();
+    navigation.navigate(name);
+    setPendingName(null);
+  }
   return (
     <View style={[styles.container, { height: height + CLEARANCE }]}>
       <Svg width={width} height={height} style={styles.bar}>

@@ -4,6 +4,8 @@ import { blocks, tasks } from '@Database/schema';
 import { createDelete, createUpsert } from '@Database/statements';
 import { eq, inArray, isNull, sql } from 'drizzle-orm';
 
+import { defineStatement } from '../preparedStatements';
+
 const listTaskBlocks = createCachedQuery(
   blocks,
   (database) =>
@@ -15,6 +17,18 @@ const listTaskBlocks = createCachedQuery(
   { isLookup: true },
 );
 
+const getOpenTaskBlocksStatement = defineStatement((database) => {
+  const openTaskIds = database
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(isNull(tasks.completedAt));
+  return database
+    .select()
+    .from(blocks)
+    .where(inArray(blocks.taskId, openTaskIds))
+    .orderBy(blocks.start);
+});
+
 export const blockRepository = {
   listInRange: createRangeQuery(blocks, blocks.start),
   save: createUpsert(blocks, blocks.id),
@@ -24,16 +38,5 @@ export const blockRepository = {
 
   listByTask: (database: Database, taskId: string) => listTaskBlocks(database, { taskId }),
 
-  listByOpenTasks(database: Database) {
-    const openTaskIds = database
-      .select({ id: tasks.id })
-      .from(tasks)
-      .where(isNull(tasks.completedAt));
-    return database
-      .select()
-      .from(blocks)
-      .where(inArray(blocks.taskId, openTaskIds))
-      .orderBy(blocks.start)
-      .all();
-  },
+  listByOpenTasks: (database: Database) => getOpenTaskBlocksStatement(database).all(),
 };

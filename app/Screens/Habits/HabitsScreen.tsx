@@ -44,7 +44,7 @@ function HabitList({ canAdd, addAction }: { canAdd: boolean; addAction: Action }
       renderItem={({ item }) => <HabitCard view={item} />}
       initialNumToRender={Math.ceil((height - LIST_TOP) / CARD_PITCH)}
       maxToRenderPerBatch={3}
-      windowSize={3}
+      windowSize={2}
       contentContainerStyle={[commonStyles.scrollContent, { paddingBottom: bottomClearance }]}
       ListHeaderComponent={progress.dueCount > 0 ? progressCard : null}
       ListFooterComponent={canAdd ? null : <UpgradePrompt name="habits" />}

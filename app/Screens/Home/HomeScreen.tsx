@@ -9,10 +9,12 @@ import { useFormatter, useTranslate } from '@Contexts/contexts';
 import type { CheckIn } from '@Domain/CheckIn/checkIn';
 import { wrapMinute } from '@Domain/Time/clockTime';
 import { HOUR_MIN } from '@Domain/Time/units';
-import { useQuery } from '@Hooks/useQuery';
+import { useQuery, useToday } from '@Hooks/useQuery';
 import { useRefreshControl } from '@Hooks/useRefreshControl';
 import { useNavigation } from '@react-navigation/native';
 import { HealthRow } from '@Screens/Health/Components/HealthRow';
+import type { AppContext } from '@UseCases/context';
+import { getNowMin } from '@UseCases/Day/currentDay';
 import { readTodayOverview } from '@UseCases/Scores/readTodayOverview';
 
 import { AutopilotNotice } from './Components/AutopilotNotice';
@@ -21,8 +23,8 @@ import { ScoreCard } from './Components/ScoreCard';
 import { ThemeSwitch } from './Components/ThemeSwitch';
 import { UpNext } from './Components/UpNext';
 
-function getDayPart(nowMin: number) {
-  const hour = wrapMinute(nowMin) / HOUR_MIN;
+function readDayPart(context: AppContext) {
+  const hour = wrapMinute(getNowMin(context)) / HOUR_MIN;
   if (hour >= 4 && hour < 12) return 'morning';
   return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
 }
@@ -43,28 +45,28 @@ function CheckInRow({ checkIn }: { checkIn: CheckIn | null }) {
   );
 }
 
-export function HomeScreen() {
+function Greeting() {
   const t = useTranslate();
   const { formatDate } = useFormatter();
+  const today = useToday();
+  const dayPart = useQuery(readDayPart);
+  return (
+    <TabHeader overline={formatDate(today, 'full')} title={t(`home.greetings.${dayPart}`)}>
+      <ThemeSwitch />
+    </TabHeader>
+  );
+}
+
+function DayOverview() {
+  const t = useTranslate();
   const navigation = useNavigation();
   const overview = useQuery(readTodayOverview);
   const { frame, nowMin, recovery, phase } = overview;
-  const refreshControl = useRefreshControl();
   const isDayOver = phase === 'closed' || (phase === 'lateEvening' && overview.hasPlan);
   const isCheckInDue = recovery.checkIn === null && !isDayOver;
 
   return (
-    <Screen
-      refreshControl={refreshControl}
-      header={
-        <TabHeader
-          overline={formatDate(frame.date, 'full')}
-          title={t(`home.greetings.${getDayPart(nowMin)}`)}
-        >
-          <ThemeSwitch />
-        </TabHeader>
-      }
-    >
+    <>
       <ScoreCard overview={overview} showsCurve={!isCheckInDue} />
       <Disclaimer />
       {isCheckInDue && (
@@ -82,6 +84,14 @@ export function HomeScreen() {
       <QuickLog overview={overview} />
       <UpNext date={frame.date} nowMin={nowMin} phase={phase} />
       {!isCheckInDue && <CheckInRow checkIn={recovery.checkIn} />}
+    </>
+  );
+}
+
+export function HomeScreen() {
+  return (
+    <Screen refreshControl={useRefreshControl()} header={<Greeting />}>
+      <DayOverview />
     </Screen>
   );
 }

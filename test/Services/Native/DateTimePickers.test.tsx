@@ -117,6 +117,7 @@ describe('AndroidDateTimePicker', () => {
 
   function renderPicker(overrides?: Partial<DateTimePickerProps>) {
     render(<AndroidDateTimePicker {...props} {...overrides} />, { wrapper: Providers });
+    act(() => jest.advanceTimersByTime(0));
   }
 
   it('opens a date dialog within the limits', () => {
@@ -133,6 +134,7 @@ describe('AndroidDateTimePicker', () => {
   it('does not reopen the dialog when its props change', () => {
     renderPicker();
     screen.rerender(<AndroidDateTimePicker {...props} value={CHANGED_VALUE} />);
+    act(() => jest.advanceTimersByTime(0));
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
   });
 

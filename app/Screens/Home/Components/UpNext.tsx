@@ -23,7 +23,8 @@ import { getActiveSession } from '@UseCases/Focus/controlSession';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
 import { type EventView, listNextItems } from '@UseCases/Plan/listNextItems';
 import type { TodayOverview } from '@UseCases/Scores/readTodayOverview';
-import { useEffect, useState } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** A ticked row stays this long, so that its check mark is seen before the next row moves up. */
@@ -35,7 +36,8 @@ interface UpNextProps {
   phase: TodayOverview['phase'];
 }
 
-function NextBlockRow({
+/** Compares props by value, since a view loses its identity when its index in the list changes. */
+const NextBlockRow = memo(function NextBlockRow({
   view,
   nowMin,
   offersFocus,
@@ -78,7 +80,7 @@ function NextBlockRow({
       )}
     </View>
   );
-}
+}, isEqual);
 
 function NextEventRow({ view: { event, interval } }: { view: EventView }) {
   const t = useTranslate();

@@ -20,6 +20,7 @@ import {
   type UnplacedTaskView,
 } from '@UseCases/Plan/readTimeline';
 import type { TFunction } from 'i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { UnplacedSheet } from './UnplacedSheet';
@@ -53,7 +54,13 @@ function describeUnplacedTasks(t: TFunction, tasks: UnplacedTaskView[]): string 
   ]);
 }
 
-function UnplacedButton({ date, tasks }: { date: LocalDate; tasks: UnplacedTaskView[] }) {
+const UnplacedButton = memo(function UnplacedButton({
+  date,
+  tasks,
+}: {
+  date: LocalDate;
+  tasks: UnplacedTaskView[];
+}) {
   const t = useTranslate();
   const { colors } = useTheme();
   const openSheet = useOpenSheet();
@@ -71,7 +78,7 @@ function UnplacedButton({ date, tasks }: { date: LocalDate; tasks: UnplacedTaskV
       {!useIsNarrow() && <Icon name="chevron-forward" size={16} color="secondary" />}
     </Touchable>
   );
-}
+});
 
 /** Names what calls for a rebuild, or else explains the plan. */
 function PlanStatus({ timeline }: { timeline: Timeline }) {

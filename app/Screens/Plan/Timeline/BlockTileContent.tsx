@@ -94,9 +94,12 @@ export function BlockTileContent({
       ]}
     >
       {isWide && (
-        <View style={[styles.icon, { height: Math.min(height, PADDED_HEIGHT) }]}>
-          <Icon name={icon} size={17} color={tone} />
-        </View>
+        <Icon
+          name={icon}
+          size={17}
+          color={tone}
+          style={[styles.icon, height >= PADDED_HEIGHT && styles.paddedIcon]}
+        />
       )}
       <Text
         preset={isInLane ? 'captionStrong' : 'label'}
@@ -150,7 +153,8 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap', columnGap: 20 },
   indented: { paddingLeft: 35 },
   padded: { paddingTop: 7, paddingBottom: 2 },
-  icon: { position: 'absolute', top: 0, left: 10, justifyContent: 'center' },
+  icon: { position: 'absolute', top: 13, left: 10 },
+  paddedIcon: { top: 17 },
   line: { width: '100%' },
   detail: { width: '100%', marginTop: 5 },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 1.5 },

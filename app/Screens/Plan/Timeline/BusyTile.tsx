@@ -4,21 +4,29 @@ import { Caption } from '@Components/Text';
 import { RADIUS } from '@Constants/layout';
 import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import type { BusyTime } from '@UseCases/Plan/readTimeline';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getLaneStyle, type Lane } from './assignLanes';
+import { getLaneStyle } from './assignLanes';
 import { countTitleLines } from './timelineScale';
 import { MAX_TILE_FONT_SCALE, useTileZoom } from './useTileZoom';
 
 interface BusyTileProps {
   busy: BusyTime;
-  lane: Lane;
+  laneIndex: number;
+  laneCount: number;
   top: number;
   height: number;
 }
 
 /** Time that the plan cannot use, such as a calendar event. */
-export function BusyTile({ busy, lane, top, height }: BusyTileProps) {
+export const BusyTile = memo(function BusyTile({
+  busy,
+  laneIndex,
+  laneCount,
+  top,
+  height,
+}: BusyTileProps) {
   const t = useTranslate();
   const { colors } = useTheme();
   const zoom = useTileZoom();
@@ -28,14 +36,12 @@ export function BusyTile({ busy, lane, top, height }: BusyTileProps) {
       accessible
       style={[
         styles.tile,
-        getLaneStyle(lane.index, lane.count),
+        getLaneStyle(laneIndex, laneCount),
         { top, height, borderColor: colors.secondary, backgroundColor: colors.background },
       ]}
     >
-      {lane.count === 1 && (
-        <View style={styles.icon}>
-          <Icon name="calendar-outline" size={17} color="secondary" />
-        </View>
+      {laneCount === 1 && (
+        <Icon name="calendar-outline" size={17} color="secondary" style={styles.icon} />
       )}
       <View style={commonStyles.fill}>
         <Caption
@@ -47,12 +53,12 @@ export function BusyTile({ busy, lane, top, height }: BusyTileProps) {
           {busy.title || t('plan.busy')}
         </Caption>
         <Caption preset="small" isCompact maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
-          {lane.count < 3 ? formatInterval(busy) : formatMinute(busy.start)}
+          {laneCount < 3 ? formatInterval(busy) : formatMinute(busy.start)}
         </Caption>
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

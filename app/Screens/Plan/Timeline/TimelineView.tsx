@@ -86,7 +86,7 @@ export function TimelineView({ timeline, today }: { timeline: Timeline; today: L
     ...views.map(({ interval }) => interval.start),
   );
   const getScrollY = (minute: number) => toOffset(scale, minute) - scale.offsets[0];
-  const { scrolledMin, handleContentLayout } = useOpeningScroll(
+  const { wasShown, scrolledMin, handleContentLayout } = useOpeningScroll(
     date,
     (isToday ? nowMin : firstItemMin) - LEAD_MIN,
     (minute) => scrollRef.current?.scrollTo({ y: getScrollY(minute), animated: false }),
@@ -133,7 +133,8 @@ export function TimelineView({ timeline, today }: { timeline: Timeline; today: L
               <BusyTile
                 key={busy.id}
                 busy={busy}
-                lane={lanes[views.length + index]}
+                laneIndex={lanes[views.length + index].index}
+                laneCount={lanes[views.length + index].count}
                 {...getTileBox(scale, busyIntervals[index])}
               />
             ))}
@@ -143,6 +144,7 @@ export function TimelineView({ timeline, today }: { timeline: Timeline; today: L
               const { top } = getTileBox(scale, interval);
               const { height } = getTileBox(scale, view.interval);
               const isInViewport = hasOverlap({ start: top, end: top + height }, openingViewport);
+              if (!isInViewport && !wasShown) return null;
               return (
                 <DeferredMount key={id} isDeferred={!isInViewport}>
                   <BlockTile

@@ -24,6 +24,7 @@ export function useOpeningScroll(
   }, [isLaidOut, opening]);
 
   return {
+    wasShown,
     scrolledMin: opening.minute,
     /** Pass to the scroll view's `onContentSizeChange`. */
     handleContentLayout: () => setIsLaidOut(true),
