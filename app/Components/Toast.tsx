@@ -1,18 +1,18 @@
 import { CATEGORIES, type Category } from '@Constants/categories';
-import { GAP, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
+import { GAP, MIN_TOUCH_SIZE, MOTION_MS, RADIUS } from '@Constants/layout';
 import { useTheme } from '@Contexts/contexts';
 import { useIsNarrow } from '@Hooks/useContentWidth';
+import { waitForPaint } from '@Hooks/waitForPaint';
 import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Action, Button, IconButton } from './Button';
 import { commonStyles } from './commonStyles';
 import { Icon } from './Icon';
-import { Row } from './Stack';
 import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -42,8 +42,9 @@ export function showToast(toast: Toast): void {
 }
 
 function ToastAction({ label, onPress, isIcon }: Action & { isIcon: boolean }) {
-  function runToastAction() {
+  async function runToastAction() {
     hideMessage();
+    await waitForPaint();
     onPress();
   }
   return isIcon ? (
@@ -62,13 +63,14 @@ function ToastCard({ message: toast }: { message: Toast }) {
     () => (navigation.getState()?.index ?? 0) > 0,
   );
   const isNarrow = useIsNarrow();
+  const isMotionReduced = useReducedMotion();
   const { message, description, action, category = CATEGORIES.success } = toast;
   return (
-    <Row
+    <Animated.View
       role="alert"
-      gap={0}
       style={[
         styles.card,
+        !isMotionReduced && animations.enter,
         {
           marginTop: Math.max(top, 8),
           marginLeft: hasBackButton ? MIN_TOUCH_SIZE + 6 : GAP,
@@ -86,18 +88,31 @@ function ToastCard({ message: toast }: { message: Toast }) {
         </View>
       </Touchable>
       {action && <ToastAction {...action} isIcon={isNarrow && hasBackButton} />}
-    </Row>
+    </Animated.View>
   );
 }
 
+/** The library's own exit animation would erase a toast that is shown while it runs. */
 export function ToastHost() {
-  return (
-    <FlashMessage position="top" animated={!useReducedMotion()} MessageComponent={ToastCard} />
-  );
+  return <FlashMessage position="top" animated={false} MessageComponent={ToastCard} />;
 }
+
+const animations = css.create({
+  enter: {
+    animationName: { from: { opacity: 0.3, transform: [{ translateY: -24 }] } },
+    animationDuration: MOTION_MS,
+    animationTimingFunction: 'ease-out',
+  },
+});
 
 const styles = StyleSheet.create({
-  card: { marginRight: GAP, borderWidth: StyleSheet.hairlineWidth, borderRadius: RADIUS.card },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: GAP,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: RADIUS.card,
+  },
   content: {
     flex: 1,
     minHeight: 52,
