@@ -2,7 +2,7 @@ import type { IconName } from '@Constants/categories';
 import { COMPACT_FONT_SCALE, CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
 import type { ColorName, Theme, ToneName } from '@Constants/theme';
 import { useTheme } from '@Contexts/contexts';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { commonStyles } from './commonStyles';
 import { Icon } from './Icon';
@@ -55,6 +55,8 @@ export function Button({
   disabled,
 }: ButtonProps) {
   const [backgroundColor, color] = getVariantColors(useTheme(), variant);
+  // The spinner takes the place of the icon or of the label, so that the button keeps its size.
+  const isLabelCovered = isBusy && !icon;
   return (
     <Touchable
       aria-label={label}
@@ -68,17 +70,23 @@ export function Button({
         { backgroundColor },
       ]}
     >
-      {isBusy ? (
-        <Spinner color={color} />
-      ) : (
-        icon && <Icon name={icon} size={isSmall ? 16 : 19} color={color} />
+      {icon &&
+        (isBusy ? (
+          <Spinner color={color} />
+        ) : (
+          <Icon name={icon} size={isSmall ? 16 : 19} color={color} />
+        ))}
+      {isLabelCovered && (
+        <View style={[StyleSheet.absoluteFill, commonStyles.centered]}>
+          <Spinner color={color} />
+        </View>
       )}
       <Text
         preset={isSmall || fill ? 'label' : 'headline'}
         color={color}
         isCentered
         maxFontSizeMultiplier={isSmall ? COMPACT_FONT_SCALE : 1.6}
-        style={commonStyles.shrink}
+        style={[commonStyles.shrink, isLabelCovered && styles.covered]}
       >
         {label}
       </Text>
@@ -87,12 +95,13 @@ export function Button({
 }
 
 /** The action at the end of a card's text. Its touch target overlaps the card's padding. */
-export function LinkButton({ label, onPress }: Action) {
+export function LinkButton({ label, onPress, isBusy }: Action & { isBusy?: boolean }) {
   return (
-    <Touchable onPress={() => onPress()} style={styles.link}>
-      <Text preset="label" color="link">
+    <Touchable aria-busy={isBusy} onPress={() => onPress()} style={styles.link}>
+      <Text preset="label" color="link" style={commonStyles.shrink}>
         {label}
       </Text>
+      {isBusy && <Spinner />}
     </Touchable>
   );
 }
@@ -134,10 +143,13 @@ const styles = StyleSheet.create({
   },
   link: {
     minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
     paddingVertical: 10,
     marginTop: -4,
     marginBottom: -10,
   },
+  covered: { opacity: 0 },
   small: { minHeight: MIN_TOUCH_SIZE, gap: 6, borderRadius: RADIUS.pill },
 });

@@ -102,19 +102,12 @@ interface ChoiceSheetProps {
 /** Asks a question. Each choice closes the sheet before it runs. */
 export function ChoiceSheet({ title, message, choices, cancelLabel }: ChoiceSheetProps) {
   const t = useTranslate();
-  const { closeSheet } = useCurrentSheet();
+  const { closeSheet, closeSheetAndRun } = useCurrentSheet();
   return (
     <Sheet title={title}>
       <Text color="secondary">{message}</Text>
       {choices.map((choice) => (
-        <Button
-          key={choice.label}
-          {...choice}
-          onPress={() => {
-            closeSheet();
-            choice.onPress();
-          }}
-        />
+        <Button key={choice.label} {...choice} onPress={() => closeSheetAndRun(choice.onPress)} />
       ))}
       <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={closeSheet} />
     </Sheet>

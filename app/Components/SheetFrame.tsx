@@ -1,6 +1,7 @@
 import { CurrentSheetProvider, SheetDismissalProvider, useOpenSheet } from '@Contexts/contexts';
 import { scheduleIdleTask } from '@Hooks/scheduleIdleTask';
 import { useBackButton } from '@Hooks/useBackButton';
+import { waitForPaint } from '@Hooks/waitForPaint';
 import { type ReactElement, startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,13 +14,21 @@ interface SheetFrameProps {
   id: number;
   /** Null while the frame waits for the next sheet. */
   element: ReactElement | null;
+  hasBackdrop: boolean;
   isClosing: boolean;
   isTopmost: boolean;
   onClose: (id: number) => void;
 }
 
 /** The backdrop and the panel of one sheet, and every way of dismissing it. */
-export function SheetFrame({ id, element, isClosing, isTopmost, onClose }: SheetFrameProps) {
+export function SheetFrame({
+  id,
+  element,
+  hasBackdrop,
+  isClosing,
+  isTopmost,
+  onClose,
+}: SheetFrameProps) {
   const openSheet = useOpenSheet();
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isPanelPreloaded, setIsPanelPreloaded] = useState(false);
@@ -29,6 +38,13 @@ export function SheetFrame({ id, element, isClosing, isTopmost, onClose }: Sheet
   const closeSheet = () => onClose(id);
   const requestClose = () =>
     hasUnsavedChanges ? openSheet(<DiscardSheet onDiscard={closeSheet} />) : closeSheet();
+
+  async function closeSheetAndRun(action: () => unknown) {
+    closeSheet();
+    await waitForPaint();
+    await action();
+  }
+
   useBackButton(requestClose, isOpen);
   // The content follows the backdrop in one task. A transition would yield to every animation frame.
   useEffect(() => {
@@ -43,8 +59,8 @@ export function SheetFrame({ id, element, isClosing, isTopmost, onClose }: Sheet
       aria-hidden={!isTopmost}
       style={[StyleSheet.absoluteFill, !isOpen && commonStyles.inert]}
     >
-      {element && <SheetBackdrop isClosing={isClosing} onPress={requestClose} />}
-      <CurrentSheetProvider value={{ closeSheet }}>
+      {hasBackdrop && <SheetBackdrop isClosing={isClosing} onPress={requestClose} />}
+      <CurrentSheetProvider value={{ closeSheet, closeSheetAndRun }}>
         <SheetDismissalProvider value={{ requestClose, setHasUnsavedChanges }}>
           {(content || isPanelPreloaded) && (
             <SheetPanel

@@ -25,8 +25,9 @@ function readPreferences(context: AppContext) {
 /** Applies the language and the theme from the settings. */
 export function PreferencesProvider({ children }: PropsWithChildren) {
   const { i18n, device, clock } = useAppContext();
-  const { locale, theme, regional } = useQuery(readPreferences);
-  // A new theme renders every component, so the control that selects it changes first.
+  const { locale: selectedLocale, theme, regional } = useQuery(readPreferences);
+  // A new language or theme renders every component, so the control that selects it changes first.
+  const locale = useDeferredValue(selectedLocale);
   const isDark = useDeferredValue(useIsDarkSelected());
   const formatter = useMemo(
     () => createFormatter(i18n.getFixedT(locale), locale, regional, clock),
@@ -34,12 +35,12 @@ export function PreferencesProvider({ children }: PropsWithChildren) {
   );
 
   useLayoutEffect(() => {
-    if (i18n.language !== locale) void i18n.changeLanguage(locale);
-  }, [i18n, locale]);
+    if (i18n.language !== selectedLocale) void i18n.changeLanguage(selectedLocale);
+  }, [i18n, selectedLocale]);
   useEffect(() => device.setColorScheme(theme), [device, theme]);
 
   return (
-    <TranslationProvider i18n={i18n}>
+    <TranslationProvider i18n={i18n} language={locale}>
       <ThemeProvider value={isDark ? DARK_THEME : LIGHT_THEME}>
         <FormatterProvider value={formatter}>
           <StatusBar style={isDark ? 'light' : 'dark'} />

@@ -8,20 +8,29 @@ import { HasOpenSheetContext, OpenSheetProvider } from './contexts';
 interface SheetEntry {
   id: number;
   element: ReactElement | null;
+  hasBackdrop: boolean;
   isClosing: boolean;
 }
 
 function createEmptyEntry(id: number): SheetEntry {
-  return { id, element: null, isClosing: false };
+  return { id, element: null, hasBackdrop: false, isClosing: false };
 }
 
 /** The last entry is always empty, so that its frame is mounted before the next sheet opens. */
-function pushSheet(entries: SheetEntry[], element: ReactElement): SheetEntry[] {
+function pushSheet(
+  entries: SheetEntry[],
+  element: ReactElement,
+  hasBackdrop: boolean,
+): SheetEntry[] {
   // A double tap opens one sheet.
   if (entries.some((entry) => entry.element?.type === element.type && !entry.isClosing))
     return entries;
   const emptyEntry = entries[entries.length - 1];
-  return [...entries.slice(0, -1), { ...emptyEntry, element }, createEmptyEntry(emptyEntry.id + 1)];
+  return [
+    ...entries.slice(0, -1),
+    { ...emptyEntry, element, hasBackdrop },
+    createEmptyEntry(emptyEntry.id + 1),
+  ];
 }
 
 /** Stacks sheets above `children` as ordinary views, so toasts and pickers can cover them. */
@@ -34,9 +43,9 @@ export function SheetHost({ children }: PropsWithChildren) {
     hasOpenSheet.current = topEntry !== undefined;
   }, [topEntry]);
 
-  function openSheet(element: ReactElement) {
+  function openSheet(element: ReactElement, options?: { hasBackdrop: boolean }) {
     Keyboard.dismiss();
-    setEntries((current) => pushSheet(current, element));
+    setEntries((current) => pushSheet(current, element, options?.hasBackdrop ?? true));
   }
 
   function closeSheet(id: number) {

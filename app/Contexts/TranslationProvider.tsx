@@ -13,9 +13,13 @@ function cacheConstantTexts(t: TFunction): TFunction {
     options ? translate(key, options) : translateOnce(key)) as TFunction;
 }
 
-/** Subscribes to the language once, since `useTranslation` is slow to mount in every component. */
-export function TranslationProvider({ i18n, children }: PropsWithChildren<{ i18n: I18n }>) {
-  const { t } = useTranslation(undefined, { i18n });
+/** Shares one `t`, since `useTranslation` is slow to mount in every component. */
+export function TranslationProvider({
+  i18n,
+  language,
+  children,
+}: PropsWithChildren<{ i18n: I18n; language: string }>) {
+  const { t } = useTranslation(undefined, { i18n, lng: language, bindI18n: false });
   const cachedTranslate = useMemo(() => cacheConstantTexts(t), [t]);
   return (
     <I18nextProvider i18n={i18n}>

@@ -22,11 +22,15 @@ export const [TranslateProvider, useTranslate] = createRequiredContext<TFunction
 
 /** Shows an element that renders a `Sheet`, above the screen and any open sheet. */
 export const [OpenSheetProvider, useOpenSheet] =
-  createRequiredContext<(sheet: ReactElement) => void>('OpenSheet');
+  createRequiredContext<(sheet: ReactElement, options?: { hasBackdrop: boolean }) => void>(
+    'OpenSheet',
+  );
 
 /** The sheet that contains the calling component. */
 export const [CurrentSheetProvider, useCurrentSheet] = createRequiredContext<{
   closeSheet: () => void;
+  /** Runs `action` once the sheet has started to close. */
+  closeSheetAndRun: (action: () => unknown) => Promise<void>;
 }>('CurrentSheet');
 
 /** Connects a `Sheet` to its frame, which asks before it discards unsaved changes. */

@@ -23,9 +23,12 @@ import {
 import { HOUR_MIN } from '@Domain/Time/units';
 import { useToday } from '@Hooks/useQuery';
 import type { FieldProps } from '@Hooks/useValidatedForm';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Field, fieldStyles } from './Field';
+
+/** Android's picker is a system dialog, which dims the screen itself. */
+const PICKER_OPTIONS = { hasBackdrop: Platform.OS !== 'android' };
 
 interface PickerButtonProps {
   label: string;
@@ -88,7 +91,7 @@ export function TimeField({
       {...props}
       icon="time-outline"
       text={formatClockTime(value)}
-      onPress={() => openSheet(picker)}
+      onPress={() => openSheet(picker, PICKER_OPTIONS)}
     />
   );
 }
@@ -124,7 +127,7 @@ export function DateField({ value, onChange, onClear, limits, ...props }: DateFi
       {...props}
       icon="calendar-outline"
       text={value === null ? t('common.noDate') : formatRelativeDate(value, today)}
-      onPress={() => openSheet(picker)}
+      onPress={() => openSheet(picker, PICKER_OPTIONS)}
       onClear={value === null ? undefined : onClear}
     />
   );

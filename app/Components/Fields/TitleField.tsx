@@ -1,7 +1,7 @@
-import { FontScaleContext, useTranslate } from '@Contexts/contexts';
+import { useTranslate } from '@Contexts/contexts';
 import { useCardContentWidth } from '@Hooks/useContentWidth';
 import type { FieldProps } from '@Hooks/useValidatedForm';
-import { use } from 'react';
+import { Platform } from 'react-native';
 
 import { TextField } from './TextField';
 
@@ -11,14 +11,15 @@ const CHARACTER_WIDTH = 10;
 /** A title is one paragraph, and its field grows so that all of it shows. */
 export function TitleField({ onChange, ...props }: FieldProps<string>) {
   const t = useTranslate();
-  const charactersPerLine = useCardContentWidth() / (CHARACTER_WIDTH * use(FontScaleContext));
+  const lineCount = Math.ceil((props.value.length * CHARACTER_WIDTH) / useCardContentWidth());
   return (
     <TextField
       {...props}
       multiline
       isLabelInline
       label={t('common.title')}
-      numberOfLines={Math.max(1, Math.ceil(props.value.length / charactersPerLine))}
+      // A phone's field grows by itself, and would take this as a maximum.
+      numberOfLines={Platform.select({ web: Math.max(1, lineCount) })}
       returnKeyType="done"
       submitBehavior="blurAndSubmit"
       onChange={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}

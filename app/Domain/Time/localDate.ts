@@ -13,7 +13,7 @@ export interface DateRange {
   lastDate: LocalDate;
 }
 
-export const ALL_DATES: DateRange = { firstDate: '0000-01-01', lastDate: '9999-12-31' };
+export const ALL_DATES: DateRange = { firstDate: '1970-01-01', lastDate: '9999-12-31' };
 
 /** Returns midnight of `date` in the runtime's time zone, for date libraries and pickers. */
 export function parseLocalDate(date: LocalDate): Date {

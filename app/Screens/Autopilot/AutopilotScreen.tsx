@@ -11,6 +11,7 @@ import { AUTOPILOT_TRIGGERS, type AutopilotTrigger } from '@Domain/Autopilot/aut
 import { getIntegrityCheckMin } from '@Domain/Autopilot/triggers';
 import { useQuery } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
+import { waitForPaint } from '@Hooks/waitForPaint';
 import { joinDetails } from '@Locales/joinDetails';
 import { useNavigation } from '@react-navigation/native';
 import { listAutopilotRuns } from '@UseCases/Autopilot/autopilotRuns';
@@ -40,9 +41,10 @@ export function AutopilotScreen() {
   const checkTime = formatMinute(getIntegrityCheckMin(useQuery(getDayFrame)));
 
   function toggleAutopilot(autopilot: boolean) {
-    return runAction((context) => {
+    return runAction(async (context) => {
       // Without premium the setting is stored too, and takes effect when a purchase succeeds.
       updateSettings(context, { autopilot });
+      await waitForPaint();
       if (hasAutopilot) runAutopilot(context);
       else navigation.navigate('Paywall', { source: 'autopilot' });
     });

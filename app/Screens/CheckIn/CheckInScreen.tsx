@@ -1,3 +1,4 @@
+import { BusyButton } from '@Components/BusyButton';
 import { Button, IconButton } from '@Components/Button';
 import { commonStyles } from '@Components/commonStyles';
 import { ChipField } from '@Components/Fields/ChoiceFields';
@@ -138,12 +139,12 @@ export function CheckInScreen() {
       title={t('checkIn.title')}
       footer={
         <>
-          <Button
+          <BusyButton
             icon="sync"
             label={t('checkIn.saveAndRebuild')}
             onPress={() => submitCheckIn({ shouldRebuild: true })}
           />
-          <Button
+          <BusyButton
             isSmall
             variant="text"
             label={t('checkIn.saveOnly')}

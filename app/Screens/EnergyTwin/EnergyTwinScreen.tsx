@@ -24,7 +24,7 @@ import {
 import { readCaffeineForecast } from '@UseCases/Intake/readTodayIntake';
 import { readFeatureAccess } from '@UseCases/Premium/entitlementCache';
 import { maxBy } from 'es-toolkit';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { CurveCard } from './Components/CurveCard';
 
@@ -82,7 +82,7 @@ function ForecastBody() {
   const isLimited = useQuery(readFeatureAccess).curveLimitMin !== null;
   const [selectedOffset, setSelectedOffset] = useState(0);
   const dayOffset = isLimited ? 0 : selectedOffset;
-  const date = shiftDate(today, dayOffset);
+  const date = shiftDate(today, useDeferredValue(dayOffset));
   const forecast = useQuery(readEnergyForecast, date);
   const basis = useQuery(readForecastBasis, date);
   return (
@@ -101,9 +101,9 @@ function ForecastBody() {
             : setSelectedOffset(offset)
         }
       />
-      <CurveCard key={date} forecast={forecast} basis={basis} isToday={dayOffset === 0} />
+      <CurveCard key={date} forecast={forecast} basis={basis} isToday={date === today} />
       <UpgradePrompt name="energyTwin" />
-      <WindowList forecast={forecast} isToday={dayOffset === 0} />
+      <WindowList forecast={forecast} isToday={date === today} />
       <Button
         variant="secondary"
         label={t('twin.rateNow')}

@@ -1,4 +1,4 @@
-import { Button } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
 import { SegmentedField } from '@Components/Fields/ChoiceFields';
 import { DateField } from '@Components/Fields/PickerFields';
 import { NumberField, TextField } from '@Components/Fields/TextField';
@@ -38,7 +38,9 @@ export function ExperimentSheet({ template }: { template?: Partial<ExperimentInp
       title={t('experiments.new')}
       titleColor="teal"
       hasUnsavedChanges={form.isDirty}
-      footer={<Button variant="teal" label={t('experiments.start')} onPress={submitExperiment} />}
+      footer={
+        <BusyButton variant="teal" label={t('experiments.start')} onPress={submitExperiment} />
+      }
     >
       <TextField
         label={t('experiments.change')}

@@ -1,3 +1,4 @@
+import { BusyButton } from '@Components/BusyButton';
 import { Button, IconButton } from '@Components/Button';
 import { Card, ListCard } from '@Components/Card';
 import { Notice } from '@Components/Notice';
@@ -78,7 +79,7 @@ function HabitActions({
         />
       )}
       <Row align="stretch">
-        <Button
+        <BusyButton
           fill
           variant="secondary"
           label={t(habit.archived ? 'habits.unarchive' : 'habits.archive')}

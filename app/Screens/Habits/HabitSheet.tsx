@@ -1,4 +1,4 @@
-import { Button } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
 import { SegmentedField } from '@Components/Fields/ChoiceFields';
 import { DurationField } from '@Components/Fields/DurationField';
 import { TextField } from '@Components/Fields/TextField';
@@ -27,7 +27,7 @@ export function HabitSheet({ habit }: { habit?: Habit }) {
       title={t(habit ? 'habits.edit' : 'habits.new')}
       titleColor="green"
       hasUnsavedChanges={form.isDirty}
-      footer={<Button variant="green" label={t('common.save')} onPress={saveHabit} />}
+      footer={<BusyButton variant="green" label={t('common.save')} onPress={saveHabit} />}
     >
       <TextField
         isLabelInline

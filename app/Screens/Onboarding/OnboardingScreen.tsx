@@ -1,3 +1,4 @@
+import { BusyButton } from '@Components/BusyButton';
 import { Button, IconButton } from '@Components/Button';
 import { commonStyles } from '@Components/commonStyles';
 import { Introduction } from '@Components/EmptyState';
@@ -15,8 +16,8 @@ import { HealthIntroduction } from '@Screens/Health/Components/HealthIntroductio
 import { SETTINGS_SECTIONS } from '@Screens/Settings/Components/SettingsFields';
 import { readSettings } from '@UseCases/Settings/readSettings';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
-import { omit } from 'es-toolkit';
-import { useState } from 'react';
+import { clamp, omit } from 'es-toolkit';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FinishStep } from './Components/FinishStep';
@@ -84,18 +85,20 @@ export function OnboardingScreen() {
   const runAction = useRunAction();
   const settings = useQuery(readSettings);
   const form = useValidatedForm(settingsSchema, settings);
-  const [stepIndex, setStepIndex] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const stepIndex = useDeferredValue(selectedIndex);
   const step = STEPS[stepIndex];
 
   // Leaving a step in either direction validates it, so an error is never on a hidden step.
-  const goToStep = (index: number) => form.submitForm(() => setStepIndex(index));
+  const goToStep = (index: number) =>
+    form.submitForm(() => setSelectedIndex(clamp(index, 0, STEPS.length - 1)));
   const finishOnboarding = () =>
     form.submitForm((values) =>
       runAction((context) =>
         updateSettings(context, { ...omit(values, ['locale', 'healthLinked']), onboarded: true }),
       ),
     );
-  useBackButton(() => goToStep(stepIndex - 1), stepIndex > 0);
+  useBackButton(() => goToStep(selectedIndex - 1), stepIndex > 0);
 
   return (
     <Screen
@@ -107,11 +110,11 @@ export function OnboardingScreen() {
               <IconButton
                 icon="chevron-back"
                 label={t('common.back')}
-                onPress={() => goToStep(stepIndex - 1)}
+                onPress={() => goToStep(selectedIndex - 1)}
               />
             )}
           </View>
-          <StepDots stepIndex={stepIndex} />
+          <StepDots stepIndex={selectedIndex} />
           <View style={commonStyles.touchTarget} />
         </Row>
       }
@@ -126,12 +129,12 @@ export function OnboardingScreen() {
             />
           )}
           {step === 'finish' ? (
-            <Button label={t('onboarding.start')} onPress={finishOnboarding} />
+            <BusyButton label={t('onboarding.start')} onPress={finishOnboarding} />
           ) : (
             <Button
               variant={step === 'health' && !settings.healthLinked ? 'secondary' : 'primary'}
               label={t('common.continue')}
-              onPress={() => goToStep(stepIndex + 1)}
+              onPress={() => goToStep(selectedIndex + 1)}
             />
           )}
         </>

@@ -37,7 +37,7 @@ export function RecoveryScreen({ services, problem, language, onRetry }: Recover
   const shareFile = () =>
     shareDatabaseFile(services).catch((error) => setShareError(describeError(t, error)));
   return (
-    <TranslationProvider i18n={i18n}>
+    <TranslationProvider i18n={i18n} language={i18n.language}>
       <ThemeProvider value={isDark ? DARK_THEME : LIGHT_THEME}>
         <Screen>
           <EmptyState

@@ -1,5 +1,5 @@
 import { BlockRow } from '@Components/BlockRow';
-import { Button } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
 import { ListCard } from '@Components/Card';
 import { Disclaimer } from '@Components/Disclaimer';
 import { RatingField } from '@Components/Fields/RatingField';
@@ -16,7 +16,6 @@ import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import { useLeaveScreen } from '@Hooks/useLeaveScreen';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery, useToday } from '@Hooks/useQuery';
-import { useRunAction } from '@Hooks/useRunAction';
 import { logMood } from '@UseCases/CheckIn/logMood';
 import type { AppContext } from '@UseCases/context';
 import { readTimeline } from '@UseCases/Plan/readTimeline';
@@ -46,7 +45,7 @@ function readDayScores(context: AppContext, date: LocalDate) {
 
 function NextDayPreview({ date }: { date: LocalDate }) {
   const t = useTranslate();
-  const runAction = useRunAction();
+  const context = useAppContext();
   const { announceEdit } = usePlanActions();
   const { views, summary } = useQuery(readTimeline, date);
   const day = useToday() === date ? 'today' : 'tomorrow';
@@ -66,15 +65,11 @@ function NextDayPreview({ date }: { date: LocalDate }) {
           )}
         </ListCard>
       )}
-      <Button
+      <BusyButton
         variant="secondary"
         icon="sync"
         label={t(summary ? PLAN_LABELS[day].rebuild : PLAN_LABELS[day].build)}
-        onPress={() =>
-          runAction((context) =>
-            announceEdit(t(`shutdown.${day}Planned`), rebuildDay(context, date).edit),
-          )
-        }
+        onPress={() => announceEdit(t(`shutdown.${day}Planned`), rebuildDay(context, date).edit)}
       />
     </>
   );
@@ -84,7 +79,6 @@ export function ShutdownScreen() {
   const t = useTranslate();
   const { formatHours, formatDate } = useFormatter();
   const context = useAppContext();
-  const runAction = useRunAction();
   const leaveScreen = useLeaveScreen();
   const [date] = useState(() => getShutdownDate(context));
   const [energy, setEnergy] = useState<number | null>(null);
@@ -104,9 +98,7 @@ export function ShutdownScreen() {
   return (
     <Screen
       title={t('shutdown.title')}
-      footer={
-        <Button icon="moon" label={t('shutdown.finish')} onPress={() => runAction(finishDay)} />
-      }
+      footer={<BusyButton icon="moon" label={t('shutdown.finish')} onPress={finishDay} />}
     >
       <View>
         <Caption>{formatDate(date, 'full')}</Caption>

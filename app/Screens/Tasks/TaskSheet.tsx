@@ -1,4 +1,5 @@
-import { Button, IconButton } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
+import { IconButton } from '@Components/Button';
 import { SegmentedField } from '@Components/Fields/ChoiceFields';
 import { DemandField } from '@Components/Fields/DemandField';
 import { DurationField } from '@Components/Fields/DurationField';
@@ -31,7 +32,7 @@ export function TaskSheet({ task }: { task?: Task }) {
   const t = useTranslate();
   const runAction = useRunAction();
   const showUndoToast = useShowUndoToast();
-  const { closeSheet } = useCurrentSheet();
+  const { closeSheetAndRun } = useCurrentSheet();
   const { rebuildPlan } = usePlanActions();
   const today = useToday();
   const taskDefaults = useQuery(readTaskDefaults);
@@ -54,7 +55,6 @@ export function TaskSheet({ task }: { task?: Task }) {
 
   function removeTask(context: AppContext, removedTask: Task) {
     const deletedTask = deleteTask(context, removedTask);
-    closeSheet();
     showUndoToast({ message: t('tasks.deleted') }, () => restoreTask(context, deletedTask));
   }
 
@@ -69,11 +69,13 @@ export function TaskSheet({ task }: { task?: Task }) {
             icon="trash-outline"
             color="red"
             label={t('tasks.delete')}
-            onPress={() => runAction((context) => removeTask(context, task))}
+            onPress={() =>
+              closeSheetAndRun(() => runAction((context) => removeTask(context, task)))
+            }
           />
         )
       }
-      footer={<Button variant="indigo" label={t('common.save')} onPress={saveTask} />}
+      footer={<BusyButton variant="indigo" label={t('common.save')} onPress={saveTask} />}
     >
       <TitleField {...form.bindField('title')} />
       <DurationField

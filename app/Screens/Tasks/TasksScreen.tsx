@@ -1,4 +1,5 @@
-import { Button, IconButton } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
+import { IconButton } from '@Components/Button';
 import { commonStyles } from '@Components/commonStyles';
 import { EmptyState } from '@Components/EmptyState';
 import { ScreenBody, ScreenFrame, useBottomClearance } from '@Components/Screen';
@@ -27,7 +28,7 @@ function TasksBody() {
       hasOwnScroll
       footer={
         hasOpenTasks && (
-          <Button icon="sync" label={t('tasks.planDay')} onPress={() => rebuildPlan(today)} />
+          <BusyButton icon="sync" label={t('tasks.planDay')} onPress={() => rebuildPlan(today)} />
         )
       }
     >

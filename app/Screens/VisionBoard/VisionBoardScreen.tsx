@@ -1,12 +1,10 @@
-import { Button } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
 import { EmptyState } from '@Components/EmptyState';
 import { Screen } from '@Components/Screen';
 import { Caption } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
-import { useOpenSheet, useTranslate } from '@Contexts/contexts';
-import { useBusyAction } from '@Hooks/useBusyAction';
+import { useAppContext, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { useQuery } from '@Hooks/useQuery';
-import type { AppContext } from '@UseCases/context';
 import { addVisionCard, listVisionCards } from '@UseCases/Vision/visionCards';
 
 import { CardGrid } from './Components/CardGrid';
@@ -15,10 +13,10 @@ import { VisionCardSheet } from './VisionCardSheet';
 export function VisionBoardScreen() {
   const t = useTranslate();
   const openSheet = useOpenSheet();
-  const { isBusy, runBusyAction } = useBusyAction();
+  const context = useAppContext();
   const cards = useQuery(listVisionCards);
 
-  async function pickPhoto(context: AppContext) {
+  async function pickPhoto() {
     const card = await addVisionCard(context);
     if (card) openSheet(<VisionCardSheet card={card} />);
   }
@@ -34,13 +32,7 @@ export function VisionBoardScreen() {
               {t('vision.reorderHint')}
             </Caption>
           )}
-          <Button
-            variant="pink"
-            icon="add"
-            label={t('vision.add')}
-            isBusy={isBusy}
-            onPress={() => runBusyAction(pickPhoto)}
-          />
+          <BusyButton variant="pink" icon="add" label={t('vision.add')} onPress={pickPhoto} />
         </>
       }
     >

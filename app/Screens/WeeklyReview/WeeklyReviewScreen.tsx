@@ -1,4 +1,5 @@
-import { Button, IconButton } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
+import { IconButton } from '@Components/Button';
 import { ListCard } from '@Components/Card';
 import { EmptyState } from '@Components/EmptyState';
 import { ListRow } from '@Components/ListRow';
@@ -7,8 +8,7 @@ import { Row } from '@Components/Stack';
 import { Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
-import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
-import { useBusyAction } from '@Hooks/useBusyAction';
+import { useAppContext, useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import { useQuery, useToday } from '@Hooks/useQuery';
 import { formatSigned } from '@Locales/formatSigned';
 import { joinDetails } from '@Locales/joinDetails';
@@ -22,7 +22,7 @@ import {
   type WeeklyReview,
 } from '@UseCases/Insights/readWeeklyReview';
 import type { TFunction } from 'i18next';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { WEEK_FIGURES, WeekCard } from './Components/WeekCard';
@@ -84,9 +84,9 @@ function describeWeek(t: TFunction, weeksAgo: number): string {
 function WeeklyReviewBody() {
   const t = useTranslate();
   const navigation = useNavigation();
-  const { isBusy, runBusyAction } = useBusyAction();
+  const context = useAppContext();
   const [weeksAgo, setWeeksAgo] = useState(useQuery(getInitialWeeksAgo));
-  const review = useQuery(readWeeklyReview, weeksAgo);
+  const review = useQuery(readWeeklyReview, useDeferredValue(weeksAgo));
   const cardRef = useRef<View>(null);
   const { colors } = useTheme();
   const { hasData } = review.week;
@@ -98,11 +98,10 @@ function WeeklyReviewBody() {
     <ScreenBody
       footer={
         hasData && (
-          <Button
+          <BusyButton
             icon="share-outline"
             label={t('review.share')}
-            isBusy={isBusy}
-            onPress={() => runBusyAction((context) => shareWeekImage(context, cardRef))}
+            onPress={() => shareWeekImage(context, cardRef)}
           />
         )
       }

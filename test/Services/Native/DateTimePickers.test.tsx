@@ -38,6 +38,7 @@ function Providers({ children }: PropsWithChildren) {
           <SheetFrame
             id={0}
             element={<>{children}</>}
+            hasBackdrop={false}
             isClosing={false}
             isTopmost
             onClose={closeSheet}

@@ -1,6 +1,7 @@
 import type { Action } from '@Components/Button';
 import { commonStyles } from '@Components/commonStyles';
 import { Icon } from '@Components/Icon';
+import { Spinner } from '@Components/Spinner';
 import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { CATEGORIES, type Category } from '@Constants/categories';
@@ -8,6 +9,7 @@ import { MIN_TOUCH_SIZE } from '@Constants/layout';
 import { useFormatter, useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import type { SignalName } from '@Domain/Scores/signal';
 import { shiftDate } from '@Domain/Time/localDate';
+import { useBusyAction } from '@Hooks/useBusyAction';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useHealthProviderName } from '@Hooks/useHealthProviderName';
 import { usePlanActions } from '@Hooks/usePlanActions';
@@ -41,7 +43,12 @@ const SIGNAL_CATEGORIES: Record<SignalName, Category> = {
   steady: { icon: 'partly-sunny', tone: 'indigo' },
 };
 
-function CardLine({ category, label, onPress }: Action & { category: Category }) {
+function CardLine({
+  category,
+  label,
+  onPress,
+  isBusy,
+}: Action & { category: Category; isBusy?: boolean }) {
   const { colors } = useTheme();
   const isNarrow = useIsNarrow();
   return (
@@ -54,7 +61,7 @@ function CardLine({ category, label, onPress }: Action & { category: Category })
       <Text preset={isNarrow ? 'caption' : 'body'} style={commonStyles.fill}>
         {label}
       </Text>
-      <Icon name="chevron-forward" size={17} color="secondary" />
+      {isBusy ? <Spinner /> : <Icon name="chevron-forward" size={17} color="secondary" />}
     </Touchable>
   );
 }
@@ -65,6 +72,7 @@ export function SignalLine({ overview }: { overview: TodayOverview }) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const { openTab, rebuildPlan } = usePlanActions();
+  const { isBusy, runBusyAction } = useBusyAction();
   const { signal, nowMin, forecast, goals, frame, missedCount, collisionCount } = overview;
 
   function actOnSignal() {
@@ -85,7 +93,7 @@ export function SignalLine({ overview }: { overview: TodayOverview }) {
         return openTab('Plan', { date: shiftDate(frame.date, 1) });
       case 'collision':
       case 'missedBlocks':
-        return rebuildPlan(frame.date);
+        return runBusyAction(() => rebuildPlan(frame.date));
       case 'peakNow':
         return openTab('Focus');
       case 'behindOnWater':
@@ -100,7 +108,14 @@ export function SignalLine({ overview }: { overview: TodayOverview }) {
     duration: formatDuration(forecast.curve.peak.start - nowMin),
     time: formatClockTime(goals.caffeineCutoff),
   });
-  return <CardLine category={SIGNAL_CATEGORIES[signal]} label={label} onPress={actOnSignal} />;
+  return (
+    <CardLine
+      category={SIGNAL_CATEGORIES[signal]}
+      label={label}
+      isBusy={isBusy}
+      onPress={actOnSignal}
+    />
+  );
 }
 
 /** Offers to link Health until a value has arrived. */

@@ -14,6 +14,7 @@ import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { type Block, type BlockStatus, isWorkType } from '@Domain/Plan/block';
 import { containsPoint, getLength } from '@Domain/Time/interval';
 import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
+import { useBusyAction } from '@Hooks/useBusyAction';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery } from '@Hooks/useQuery';
@@ -99,8 +100,12 @@ function PhaseCard({ date, phase }: Pick<UpNextProps, 'date' | 'phase'>) {
   const t = useTranslate();
   const navigation = useNavigation();
   const { openTab, rebuildPlan } = usePlanActions();
+  const { isBusy, runBusyAction } = useBusyAction();
   const closeDay = { label: t('shutdown.open'), onPress: () => navigation.navigate('Shutdown') };
-  const rebuild = { label: t('plan.rebuild'), onPress: () => rebuildPlan(date) };
+  const rebuild = {
+    label: t('plan.rebuild'),
+    onPress: () => runBusyAction(() => rebuildPlan(date)),
+  };
   const states = {
     noTasks: {
       category: CATEGORIES.task,
@@ -127,7 +132,7 @@ function PhaseCard({ date, phase }: Pick<UpNextProps, 'date' | 'phase'>) {
             {t(`home.empty.${phase}.title`)}
           </Text>
           <Caption>{t(`home.empty.${phase}.message`)}</Caption>
-          <LinkButton {...states[phase].action} />
+          <LinkButton {...states[phase].action} isBusy={isBusy} />
         </Column>
       </Row>
     </Card>

@@ -20,7 +20,7 @@ export function BlockActions({ block, disabled }: { block: Block; disabled: bool
   const t = useTranslate();
   const { colors } = useTheme();
   const runAction = useRunAction();
-  const { closeSheet } = useCurrentSheet();
+  const { closeSheetAndRun } = useCurrentSheet();
   const { announceEdit, changeBlockStatus, focusOnBlock } = usePlanActions();
   const today = useToday();
   const actions: (Action & { icon: IconName; isOffered: boolean })[] = [
@@ -68,10 +68,7 @@ export function BlockActions({ block, disabled }: { block: Block; disabled: bool
             aria-label={label}
             disabled={disabled}
             style={[styles.action, commonStyles.centered, { backgroundColor: colors.card }]}
-            onPress={() => {
-              closeSheet();
-              onPress();
-            }}
+            onPress={() => closeSheetAndRun(onPress)}
           >
             <Icon name={icon} size={18} color="link" />
             <Text preset="small" isCompact>

@@ -1,4 +1,5 @@
-import { Button, IconButton } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
+import { IconButton } from '@Components/Button';
 import { ListCard } from '@Components/Card';
 import { DemandField } from '@Components/Fields/DemandField';
 import { FieldError } from '@Components/Fields/Field';
@@ -77,7 +78,7 @@ export function BlockSheet({ date, block, tappedMin }: BlockSheetProps) {
       footer={
         <>
           <FieldError message={placementError} />
-          <Button variant={tone} label={t('common.save')} onPress={submitBlock} />
+          <BusyButton variant={tone} label={t('common.save')} onPress={submitBlock} />
         </>
       }
     >

@@ -20,14 +20,14 @@ export function useBlockSubmit(form: ValidatedForm<BlockInput>, block: Block | u
   const context = useAppContext();
   const runAction = useRunAction();
   const openSheet = useOpenSheet();
-  const { closeSheet } = useCurrentSheet();
+  const { closeSheet, closeSheetAndRun } = useCurrentSheet();
   const { announceEdit } = usePlanActions();
   const [refusal, setRefusal] = useState<{ values: BlockInput; message: string }>();
 
   function chooseScope(
     title: string,
     variant: 'primary' | 'danger',
-    applyScope: (scope: RoutineScope) => void,
+    applyScope: (scope: RoutineScope) => unknown,
   ) {
     const runWithScope = (scope: RoutineScope) => runAction(() => applyScope(scope));
     if (!block?.routineId) return runWithScope('day');
@@ -62,9 +62,10 @@ export function useBlockSubmit(form: ValidatedForm<BlockInput>, block: Block | u
 
     removeBlock: () =>
       block &&
-      chooseScope(t('block.deleteRoutine'), 'danger', (scope) => {
-        announceEdit(t('plan.toasts.deleted'), deleteBlock(context, block, scope));
-        closeSheet();
-      }),
+      chooseScope(t('block.deleteRoutine'), 'danger', (scope) =>
+        closeSheetAndRun(() =>
+          announceEdit(t('plan.toasts.deleted'), deleteBlock(context, block, scope)),
+        ),
+      ),
   };
 }

@@ -1,4 +1,4 @@
-import { Button } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
 import { commonStyles } from '@Components/commonStyles';
 import { Icon } from '@Components/Icon';
 import { Column, Row } from '@Components/Stack';
@@ -8,7 +8,6 @@ import { COMPACT_FONT_SCALE, GAP, MIN_TOUCH_SIZE } from '@Constants/layout';
 import { useFormatter, useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import { isOutsideWorkHours } from '@Domain/Plan/dayPlan';
 import type { LocalDate } from '@Domain/Time/localDate';
-import { useBusyAction } from '@Hooks/useBusyAction';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery } from '@Hooks/useQuery';
@@ -111,8 +110,7 @@ export function RebuildBar({
   const { isPast } = timeline;
   const { date } = timeline.schedule.frame;
   const unplacedTasks = useQuery(listUnplacedTasks, date);
-  const { isBusy, runBusyAction } = useBusyAction();
-  const rebuildDate = () => runBusyAction(() => rebuildPlan(selectedDate, { isDateShown: true }));
+
   const hasUnplacedTasks = !isPast && unplacedTasks.length > 0;
   const status = <PlanStatus timeline={timeline} />;
   return (
@@ -122,12 +120,11 @@ export function RebuildBar({
           {hasUnplacedTasks ? <UnplacedButton date={date} tasks={unplacedTasks} /> : status}
         </View>
         {!isPast && (
-          <Button
+          <BusyButton
             isSmall
             icon={isNarrow ? undefined : 'sync'}
             label={t('plan.rebuild')}
-            isBusy={isBusy}
-            onPress={rebuildDate}
+            onPress={() => rebuildPlan(selectedDate, { isDateShown: true })}
           />
         )}
       </Row>

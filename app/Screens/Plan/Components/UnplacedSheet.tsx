@@ -1,3 +1,4 @@
+import { BusyButton } from '@Components/BusyButton';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { commonStyles } from '@Components/commonStyles';
@@ -56,7 +57,7 @@ function UnplacedCard({
       </View>
       <Row gap={8} wrap style={commonStyles.shrink}>
         {!isOutsideWorkHours(reason) && !isPartlyPlaced && (
-          <Button
+          <BusyButton
             isSmall
             variant="secondary"
             icon="arrow-forward"
@@ -81,13 +82,10 @@ export function UnplacedSheet({ date }: { date: LocalDate }) {
   const t = useTranslate();
   const unplacedTasks = useQuery(listUnplacedTasks, date);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const { closeSheet } = useCurrentSheet();
+  const { closeSheetAndRun } = useCurrentSheet();
   const { rebuildPlan } = usePlanActions();
 
-  function planAnyway() {
-    closeSheet();
-    return rebuildPlan(date, { includesWorkTasks: true });
-  }
+  const planAnyway = () => closeSheetAndRun(() => rebuildPlan(date, { includesWorkTasks: true }));
 
   return (
     <Sheet

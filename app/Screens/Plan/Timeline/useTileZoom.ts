@@ -1,4 +1,3 @@
-import { COMPACT_FONT_SCALE } from '@Constants/layout';
 import { FontScaleContext } from '@Contexts/contexts';
 import { clamp } from 'es-toolkit';
 import { use } from 'react';
@@ -6,5 +5,5 @@ export const MAX_TILE_FONT_SCALE = 1.5;
 
 /** Returns the factor by which tiles grow to hold large text. */
 export function useTileZoom(): number {
-  return clamp(use(FontScaleContext), COMPACT_FONT_SCALE, MAX_TILE_FONT_SCALE) / COMPACT_FONT_SCALE;
+  return clamp(use(FontScaleContext), 1, MAX_TILE_FONT_SCALE);
 }

@@ -1,5 +1,6 @@
 import { BlockCheckButton, BlockRow } from '@Components/BlockRow';
-import { type Action, Button } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
+import { type Action } from '@Components/Button';
 import { Card, ListCard } from '@Components/Card';
 import { Notice } from '@Components/Notice';
 import { SectionHeader } from '@Components/SectionHeader';
@@ -108,7 +109,7 @@ export function DayReview({ date }: { date: LocalDate }) {
           <Text preset="label">{t('shutdown.unfinished', { count: unfinishedBlocks.length })}</Text>
           <Row gap={8} align="stretch">
             {listDestinations(unfinishedBlocks).map((action) => (
-              <Button key={action.label} fill variant="secondary" {...action} />
+              <BusyButton key={action.label} fill variant="secondary" {...action} />
             ))}
           </Row>
         </Card>
