@@ -62,6 +62,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
+      isDimmed={disabled ?? false}
       onPress={() => onPress()}
       style={[
         styles.button,
