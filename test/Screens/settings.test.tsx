@@ -11,6 +11,16 @@ test('the language changes without a restart', async () => {
   expect(screen.getByText('Einstellungen')).toBeOnTheScreen();
 });
 
+test('a new language reaches the tab behind Settings', async () => {
+  await renderApp(await createTestContext(), 'Settings');
+  await pressControl('Deutsch', 'radio');
+
+  await pressControl('Zurück');
+
+  expect(screen.getByText('Guten Morgen')).toBeOnTheScreen();
+  expect(screen.getByText('Dienstag, 12. Januar')).toBeOnTheScreen();
+});
+
 test('a saved budget shows in its row', async () => {
   await renderApp(await createTestContext(), 'Settings');
   await pressControl('Water and caffeine');

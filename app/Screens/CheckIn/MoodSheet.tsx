@@ -1,4 +1,4 @@
-import { Button } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
 import { RatingField } from '@Components/Fields/RatingField';
 import { Sheet } from '@Components/Sheet';
 import { Caption } from '@Components/Text';
@@ -24,7 +24,7 @@ export function MoodSheet() {
     <Sheet
       title={t('mood.title')}
       titleColor="amber"
-      footer={<Button variant="amber" label={t('common.save')} onPress={saveMood} />}
+      footer={<BusyButton variant="amber" label={t('common.save')} onPress={saveMood} />}
     >
       <Caption>{t('mood.hint')}</Caption>
       <RatingField scale="mood" {...form.bindField('mood')} />

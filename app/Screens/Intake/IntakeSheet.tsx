@@ -1,4 +1,4 @@
-import { Button } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
 import { ChipField } from '@Components/Fields/ChoiceFields';
 import { TimeField } from '@Components/Fields/PickerFields';
 import { NumberField } from '@Components/Fields/TextField';
@@ -64,7 +64,7 @@ export function IntakeSheet({ kind }: { kind: IntakeKind }) {
     <Sheet
       title={t(`metrics.${kind}`)}
       titleColor={tone}
-      footer={<Button variant={tone} label={t('intake.log')} onPress={saveDrink} />}
+      footer={<BusyButton variant={tone} label={t('intake.log')} onPress={saveDrink} />}
     >
       {kind === 'water' ? (
         <ChipField

@@ -1,4 +1,4 @@
-import { Button } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
 import { Sheet } from '@Components/Sheet';
 import { useTranslate } from '@Contexts/contexts';
 import { settingsSchema } from '@Domain/Settings/settings';
@@ -19,7 +19,7 @@ export function SettingsSheet({ section }: { section: SettingsSection }) {
     <Sheet
       title={t(`settings.sections.${section}`)}
       hasUnsavedChanges={form.isDirty}
-      footer={<Button label={t('common.save')} onPress={saveSettings} />}
+      footer={<BusyButton label={t('common.save')} onPress={saveSettings} />}
     >
       <Fields form={form} />
     </Sheet>

@@ -1,5 +1,6 @@
 import { BlockFocusButton, BlockRow } from '@Components/BlockRow';
-import { Button, IconButton } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
+import { IconButton } from '@Components/Button';
 import { Card, ListCard } from '@Components/Card';
 import { ProgressRing } from '@Components/Charts/ProgressRing';
 import { DeferredMount } from '@Components/DeferredMount';
@@ -13,11 +14,10 @@ import { TabHeader } from '@Components/TabHeader';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
-import { useFormatter, useTranslate } from '@Contexts/contexts';
+import { useAppContext, useFormatter, useTranslate } from '@Contexts/contexts';
 import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '@Domain/Focus/focusSession';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useQuery } from '@Hooks/useQuery';
-import { useRunAction } from '@Hooks/useRunAction';
 import { getBlockTitle } from '@Locales/blockText';
 import { joinDetails } from '@Locales/joinDetails';
 import { startFocusSession } from '@UseCases/Focus/controlSession';
@@ -30,7 +30,7 @@ import { FocusTargetCard } from './FocusTargetCard';
 export function SessionSetup() {
   const t = useTranslate();
   const { formatDuration, formatTimestamp } = useFormatter();
-  const runAction = useRunAction();
+  const context = useAppContext();
   const { blockViews, sessions } = useQuery(readFocusDay);
   const isNarrow = useIsNarrow();
   const [plannedMin, setPlannedMin] = useState(25);
@@ -73,10 +73,10 @@ export function SessionSetup() {
             label: t('units.minutes', { value }),
           }))}
         />
-        <Button
+        <BusyButton
           icon="play"
           label={t('focus.start')}
-          onPress={() => runAction((context) => startFocusSession(context, plannedMin))}
+          onPress={() => startFocusSession(context, plannedMin)}
         />
       </Card>
       <DeferredMount>
