@@ -10,13 +10,7 @@ import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EnergyRibbon } from './EnergyRibbon';
-import {
-  BLOCKS_LEFT,
-  CURVE_LEFT,
-  getScaleBounds,
-  type TimelineScale,
-  toOffset,
-} from './timelineScale';
+import { CURVE_LEFT, getScaleBounds, type TimelineScale, toOffset } from './timelineScale';
 
 /** An hour label this close to the now label would be covered by it. */
 const LABEL_CLEARANCE = 18;
@@ -97,7 +91,6 @@ const styles = StyleSheet.create({
     width: CURVE_LEFT - 7,
     textAlign: 'right',
   },
-  ribbon: { width: BLOCKS_LEFT },
   nowLine: { height: 2 },
   nowLabel: {
     position: 'absolute',
