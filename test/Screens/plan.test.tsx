@@ -151,3 +151,15 @@ test('Home announces an Autopilot run, with Undo', async () => {
 
   expect(readBlocks(context)).toEqual([]);
 });
+
+test('a short night is not given as the reason for deep work that the user added', async () => {
+  const context = await createTestContext();
+  saveRatings(context, 3, 240);
+  addTask(context, 'Report', { demand: 'high', durationMin: 60 });
+  rebuildDay(context, TODAY);
+  addBlock(context, 'Thesis', '16:00-17:00', { type: 'deep' });
+
+  await openPlan(context);
+
+  expect(screen.getByText('Short night · 2 h of deep work')).toBeOnTheScreen();
+});

@@ -80,8 +80,10 @@ export function DateStrip({ today, selectedDate, onSelect }: DateStripProps) {
     dates.length - VISIBLE_DAY_COUNT,
   );
   const x = firstVisibleIndex * dayWidth;
+  const previousX = useRef(x);
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x });
+    scrollRef.current?.scrollTo({ x, animated: x !== previousX.current });
+    previousX.current = x;
   }, [x, wasShown]);
   return (
     <ScrollView

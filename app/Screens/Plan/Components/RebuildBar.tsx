@@ -32,7 +32,14 @@ function describePlan(t: TFunction, { formatDuration }: Formatter, timeline: Tim
   if (summary === null) return t('plan.summary.notBuilt');
   if (summary.isOverBudget) return t('plan.summary.overBudget');
   if (deepWorkMin === 0) return t('plan.summary.noDeepWork');
-  return t(`plan.summary.${summary.cause}`, { duration: formatDuration(deepWorkMin) });
+  // The cause does not explain the minutes that the user placed.
+  const hasOwnDeepWork = views.some(
+    ({ block }) => block.source === 'user' && block.demand === 'high',
+  );
+  return t(`plan.summary.${summary.cause}`, {
+    duration: formatDuration(deepWorkMin),
+    context: hasOwnDeepWork ? 'edited' : undefined,
+  });
 }
 
 function describeWarning(
