@@ -56,12 +56,14 @@ export function createFormatter(
   const decimalFormat = new Intl.NumberFormat(preferences.languageTag, {
     maximumFractionDigits: 1,
   });
+  const amSuffix = `\u00A0${t('units.am')}`;
+  const pmSuffix = `\u00A0${t('units.pm')}`;
 
   function splitMinute(minute: number) {
     const [hours, minutes] = toClockTime(minute).split(':');
     const hour = Number(hours);
     if (preferences.uses24HourClock) return { hour, minutes, suffix: '' };
-    return { hour: hour % 12 || 12, minutes, suffix: hour < 12 ? '\u00A0AM' : '\u00A0PM' };
+    return { hour: hour % 12 || 12, minutes, suffix: hour < 12 ? amSuffix : pmSuffix };
   }
 
   function formatMinute(minute: number): string {
