@@ -11,6 +11,7 @@ import { CATEGORIES } from '@Constants/categories';
 import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import type { Habit } from '@Domain/Habits/habit';
 import type { HabitDay } from '@Domain/Habits/habitDay';
+import { useBusyAction } from '@Hooks/useBusyAction';
 import { useQuery } from '@Hooks/useQuery';
 import { useRunAction } from '@Hooks/useRunAction';
 import { formatPercent } from '@Locales/formatPercent';
@@ -44,6 +45,7 @@ function HabitActions({
   const openSheet = useOpenSheet();
   const changeStatus = useChangeHabitStatus(habit);
   const canActivate = useQuery(canActivateHabit);
+  const { isBusy: isDeleting, runBusyAction } = useBusyAction();
 
   function toggleArchived() {
     if (habit.archived && !canActivate) return navigation.navigate('Paywall', { source: 'habits' });
@@ -63,7 +65,7 @@ function HabitActions({
         {
           label: t('habits.deleteConfirm'),
           variant: 'danger',
-          onPress: () => runAction(removeHabit),
+          onPress: () => runBusyAction(removeHabit),
         },
       ]}
     />
@@ -89,6 +91,7 @@ function HabitActions({
           fill
           variant="danger"
           label={t('common.delete')}
+          isBusy={isDeleting}
           onPress={() => openSheet(confirmation)}
         />
       </Row>

@@ -4,6 +4,7 @@ import { useFormatter, useTranslate } from '@Contexts/contexts';
 import type { IntakeInput } from '@Domain/Intake/intakeLog';
 import { useRunAction } from '@Hooks/useRunAction';
 import { useShowUndoToast } from '@Hooks/useShowUndoToast';
+import { waitForPaint } from '@Hooks/waitForPaint';
 import type { Formatter } from '@Locales/createFormatter';
 import { joinDetails } from '@Locales/joinDetails';
 import { deleteIntakeLog, type IntakeResult, logIntake } from '@UseCases/Intake/logIntake';
@@ -44,5 +45,10 @@ export function useAnnounceDrink() {
 export function useLogDrink() {
   const runAction = useRunAction();
   const announceDrink = useAnnounceDrink();
-  return (input: IntakeInput) => runAction((context) => announceDrink(logIntake(context, input)));
+  return (input: IntakeInput) =>
+    runAction(async (context) => {
+      const result = logIntake(context, input);
+      await waitForPaint();
+      announceDrink(result);
+    });
 }

@@ -88,11 +88,8 @@ export const BlockTile = memo(function BlockTile({
         }
       : { top: withTiming(top, GLIDE_TIMING), height: withTiming(height, GLIDE_TIMING) };
   });
-  const liftedStyle = isLifted && {
-    zIndex: 1,
-    outlineColor: isRefused ? tones.red.fill : tone.fill,
-    boxShadow: `0 8px 20px ${colors.shadow}`,
-  };
+  const liftedStyle = isLifted && { zIndex: 1, boxShadow: `0 8px 20px ${colors.shadow}` };
+  const liftedColor = isRefused ? tones.red.fill : tone.fill;
 
   function runTimeAction({ nativeEvent }: AccessibilityActionEvent) {
     const [startShiftMin, endShiftMin] = TIME_ACTIONS[nativeEvent.actionName as TimeAction];
@@ -106,8 +103,7 @@ export const BlockTile = memo(function BlockTile({
         styles.tile,
         getLaneStyle(laneIndex, laneCount),
         { backgroundColor: colors.background },
-        (isColliding || isLifted) && styles.outlined,
-        isColliding && { outlineColor: tones.amber.fill },
+
         liftedStyle,
         boxStyle,
       ]}
@@ -154,6 +150,16 @@ export const BlockTile = memo(function BlockTile({
         {offersCheck && <BlockCheckButton view={view} onChangeStatus={onChangeStatus} />}
         <View style={[styles.grip, commonStyles.inert, { backgroundColor: tone.fill }]} />
       </View>
+      {(isLifted || isColliding) && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            commonStyles.inert,
+            styles.outline,
+            { borderColor: isLifted ? liftedColor : tones.amber.fill },
+          ]}
+        />
+      )}
     </Animated.View>
   );
 });
@@ -168,7 +174,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
     overflow: 'hidden',
   },
-  outlined: { outlineStyle: 'solid', outlineWidth: 2 },
+  outline: { borderWidth: 2, borderRadius: RADIUS.tile },
   opaque: { opacity: 1 },
   grip: {
     position: 'absolute',

@@ -4,9 +4,11 @@ import { placeBlock } from '@Domain/Plan/placeBlock';
 import type { Interval } from '@Domain/Time/interval';
 import type { EdgeScrollOptions } from '@Hooks/useEdgeScroll';
 import { useLongPressDrag } from '@Hooks/useLongPressDrag';
+import { waitForPaint } from '@Hooks/waitForPaint';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
 import type { Timeline } from '@UseCases/Plan/readTimeline';
 import { isEqual } from 'es-toolkit';
+import { useState } from 'react';
 
 import { type BlockDrag, continueDrag, type DragTarget, startDrag } from './dragGeometry';
 import type { TimelineScale } from './timelineScale';
@@ -38,6 +40,18 @@ function previewDrop({ views, schedule }: Timeline, target: DragTarget | null) {
 /** One gesture serves every block. It runs on the UI thread and reports each new snapped time. */
 export function useBlockDrag({ timeline, scale, onDrop, ...scrollOptions }: BlockDragOptions) {
   const targets = timeline.views.map(({ block, interval }) => ({ id: block.id, interval }));
+  const [droppedTarget, setDroppedTarget] = useState<DragTarget | null>(null);
+
+  /** The tile is set down at once, and the preview stays until the move is stored or refused. */
+  async function storeDrop(target: DragTarget) {
+    const view = timeline.views.find(({ block }) => block.id === target.id);
+    if (!view || isEqual(view.interval, target.interval)) return;
+    setDroppedTarget(target);
+    await waitForPaint();
+    onDrop(view, target.interval);
+    setDroppedTarget(null);
+  }
+
   const { preview, ...dragProps } = useLongPressDrag<BlockDrag>(scrollOptions, {
     startDrag: (_x, y) => {
       'worklet';
@@ -52,10 +66,11 @@ export function useBlockDrag({ timeline, scale, onDrop, ...scrollOptions }: Bloc
       'worklet';
       return interval.end;
     },
-    onDrop: ({ id, interval }) => {
-      const view = timeline.views.find(({ block }) => block.id === id);
-      if (view && !isEqual(view.interval, interval)) onDrop(view, interval);
-    },
+    onDrop: storeDrop,
   });
-  return { ...dragProps, draggedId: preview?.id, ...previewDrop(timeline, preview) };
+  return {
+    ...dragProps,
+    draggedId: preview?.id,
+    ...previewDrop(timeline, preview ?? droppedTarget),
+  };
 }
