@@ -8,7 +8,7 @@ import { addHabit, setHabitStatus } from '@UseCases/Habits/editHabits';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
 import { readSettings } from '@UseCases/Settings/readSettings';
 import { attempt } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createTestContext, TODAY, TOMORROW } from '../support/createTestContext';
 import { createBlock } from '../support/dayFixtures';
