@@ -13,7 +13,7 @@ import { readEnergyForecast } from '@UseCases/Energy/readEnergyForecast';
 import { listEditableHabits } from '@UseCases/Habits/habitAccess';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
 import { readSettings } from '@UseCases/Settings/readSettings';
-import { isDayClosed } from '@UseCases/Shutdown/closeDay';
+import { getFirstUnfinishedDate } from '@UseCases/Shutdown/closeDay';
 import { intersection } from 'es-toolkit';
 
 import { commitPlanEdit } from './planEdit';
@@ -36,9 +36,8 @@ export function readFirstOpenDate(context: AppContext): LocalDate {
   // A night worker's Shutdown time may lie in the first half of the waking day, or before it.
   const isAfterShutdown =
     shutdownMin > (today.wakeMin + today.bedtimeMin) / 2 && nowMin >= shutdownMin;
-  const isOver =
-    isAfterShutdown || isLateEvening(today, nowMin) || isDayClosed(context, today.date);
-  return isOver ? shiftDate(today.date, 1) : today.date;
+  const isOver = isAfterShutdown || isLateEvening(today, nowMin);
+  return isOver ? shiftDate(today.date, 1) : getFirstUnfinishedDate(context);
 }
 
 /** Rebuilds `date` inside the caller's transaction. */
