@@ -50,38 +50,48 @@ interface ReminderInput {
   /** The time that the current or the latest Focus session silences, in epoch milliseconds. */
   silentInterval: Interval | null;
   isFocusRunning: boolean;
+  isTodayClosed: boolean;
 }
 
 function createDatedReminder(kind: ReminderKind, instantMs: number, block?: Block): DatedReminder {
   return { kind, block, trigger: { type: 'date', instantMs } };
 }
 
-/** A daily trigger cannot skip a day, so dated ones stand in while Focus covers an occurrence. */
+/**
+ * A daily trigger cannot skip a day, so dated ones stand in when today was closed early, and while
+ * Focus covers an occurrence.
+ */
 function planShutdownReminders({
   nowMs,
   today,
   settings,
   silentInterval,
+  isTodayClosed,
 }: ReminderInput): Reminder[] {
   const clockMin = parseClockTime(settings.shutdownTime);
   const daily: Reminder = {
     kind: 'shutdown',
     trigger: { type: 'daily', hour: Math.floor(clockMin / HOUR_MIN), minute: clockMin % HOUR_MIN },
   };
-  if (silentInterval === null) return [daily];
-
   const shutdownMin = resolveClockTime(today, settings.shutdownTime);
-  const occurrencesMs = range(-1, DATED_SHUTDOWN_DAY_COUNT).map((dayOffset) =>
+  const todayMs = toInstantMs(today, shutdownMin);
+  const occurrencesMs = range(isTodayClosed ? 1 : -1, DATED_SHUTDOWN_DAY_COUNT).map((dayOffset) =>
     toInstantMs(today, shutdownMin + dayOffset * DAY_MIN),
   );
+  const listDatedReminders = (afterMs: number) =>
+    occurrencesMs
+      .filter((instantMs) => instantMs > afterMs)
+      .map((instantMs) => createDatedReminder('shutdown', instantMs));
+  if (isTodayClosed && nowMs < todayMs + MINUTE_MS) return listDatedReminders(todayMs);
+  if (silentInterval === null) return [daily];
+
   const coveredMs = occurrencesMs.find((instantMs) => containsPoint(silentInterval, instantMs));
   const deferredMs = getDeferredInstantMs(silentInterval);
   if (coveredMs === undefined || deferredMs <= nowMs) return [daily];
 
   const deferred = createDatedReminder('shutdown', deferredMs);
   if (coveredMs + MINUTE_MS <= nowMs) return [deferred, daily];
-  const laterMs = occurrencesMs.filter((instantMs) => instantMs > deferredMs);
-  return [deferred, ...laterMs.map((instantMs) => createDatedReminder('shutdown', instantMs))];
+  return [deferred, ...listDatedReminders(deferredMs)];
 }
 
 function planEnergyPrompts(today: DayFrame): DatedReminder[] {

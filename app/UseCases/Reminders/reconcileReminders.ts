@@ -4,10 +4,11 @@ import { getBlockTitle } from '@Locales/blockText';
 import { formatDuration } from '@Locales/formatDuration';
 import type { NotificationRequest } from '@Services/NotificationScheduler';
 import type { AppContext } from '@UseCases/context';
-import { getDayFrame, getUpcomingRange } from '@UseCases/Day/currentDay';
+import { getDayFrame, getToday, getUpcomingRange } from '@UseCases/Day/currentDay';
 import { getActiveSession } from '@UseCases/Focus/controlSession';
 import { listBlocks } from '@UseCases/Plan/readSchedule';
 import { readSettings } from '@UseCases/Settings/readSettings';
+import { isDayClosed } from '@UseCases/Shutdown/closeDay';
 import { difference } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
@@ -42,6 +43,7 @@ function listExpectedRequests(context: AppContext): NotificationRequest[] {
     upcomingBlocks: listBlocks(context, getUpcomingRange(context)),
     silentInterval: context.store.getState().focus.silentInterval,
     isFocusRunning: getActiveSession(context)?.isPaused === false,
+    isTodayClosed: isDayClosed(context, getToday(context)),
   });
   return reminders.map((reminder) => toRequest(context.i18n.getFixedT(settings.locale), reminder));
 }

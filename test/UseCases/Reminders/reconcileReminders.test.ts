@@ -6,6 +6,7 @@ import { setBlockStatus } from '@UseCases/Plan/setBlockStatus';
 import { reconcileReminders } from '@UseCases/Reminders/reconcileReminders';
 import { readDayRecords } from '@UseCases/Scores/readDayRecords';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
+import { closeDay } from '@UseCases/Shutdown/closeDay';
 import { range, uniq } from 'es-toolkit';
 
 import {
@@ -14,7 +15,7 @@ import {
   TODAY,
   TOMORROW,
 } from '../../support/createTestContext';
-import { CHECK_IN, createBlock, storeBlocks } from '../../support/dayFixtures';
+import { CHECK_IN, createBlock, setClock, storeBlocks } from '../../support/dayFixtures';
 import { createReminderContext, listDeliveriesUntil } from './reminderContext';
 
 const BLOCK = createBlock('10:00', 60);
@@ -31,6 +32,28 @@ test('by default only the Shutdown reminder fires, every day', async () => {
     'shutdown 21:00',
     'shutdown 21:00',
   ]);
+});
+
+test('a day that is closed early has no Shutdown reminder, and the next day has one', async () => {
+  const context = await createReminderContext({});
+  await reconcileReminders(context);
+  closeDay(context, TODAY);
+
+  await reconcileReminders(context);
+
+  expect(listDeliveriesUntil(context, '23:00')).toEqual([]);
+  expect(listDeliveriesUntil(context, '23:00', TOMORROW)).toEqual(['shutdown 21:00']);
+});
+
+test('the daily Shutdown reminder returns after a day that was closed early', async () => {
+  const context = await createReminderContext({});
+  closeDay(context, TODAY);
+  await reconcileReminders(context);
+  setClock(context, '08:00', TOMORROW);
+
+  await reconcileReminders(context);
+
+  expect(listScheduled(context)).toMatchObject([{ trigger: { type: 'daily', hour: 21 } }]);
 });
 
 test('nothing is scheduled before Onboarding is finished', async () => {
