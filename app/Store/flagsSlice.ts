@@ -1,5 +1,5 @@
 import type { PremiumFeature } from '@Domain/Premium/featureAccess';
-import type { LocalDate } from '@Domain/Time/localDate';
+import type { DateRange, LocalDate } from '@Domain/Time/localDate';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export type PromptName = PremiumFeature | 'premium';
@@ -12,6 +12,8 @@ interface FlagsState {
   lastIntegrityCheckDate: LocalDate | null;
   /** The date that was last finished in Day Shutdown. */
   lastClosedDate: LocalDate | null;
+  /** The dates whose stored scores wait for recalculation. */
+  staleScoreRange?: DateRange;
 }
 
 const initialState: FlagsState = {

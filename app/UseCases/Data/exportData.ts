@@ -3,6 +3,7 @@ import type { FilePath } from '@Services/FileStorage';
 import { flagsSlice } from '@Store/flagsSlice';
 import type { AppContext } from '@UseCases/context';
 import { getNowTimestamp, getToday } from '@UseCases/Day/currentDay';
+import { recalculateStaleScores } from '@UseCases/Scores/staleScores';
 import { getTableColumns } from 'drizzle-orm';
 import { unparse } from 'papaparse';
 
@@ -29,6 +30,7 @@ function formatCsv(tableName: TableName, rows: Record<string, unknown>[]): strin
 
 async function writeExportFiles(context: AppContext): Promise<void> {
   const { files } = context;
+  recalculateStaleScores(context, Infinity);
   const entities = readAllTables(context.database);
   const document: ExportDocument = {
     application: 'daycrest',

@@ -2,12 +2,15 @@ import { MINUTE_MS } from '@Domain/Time/units';
 import type { AppContext } from '@UseCases/context';
 import { refreshEntitlement } from '@UseCases/Premium/entitlementCache';
 import { reconcileReminders } from '@UseCases/Reminders/reconcileReminders';
+import { recalculateStaleScores } from '@UseCases/Scores/staleScores';
 import { debounce } from 'es-toolkit';
 
 import { advanceDay, refreshDay } from './refreshDay';
 
 /** Keeps the scheduling of reminders out of the frame that answers a tap. */
 const RECONCILE_DELAY_MS = 400;
+/** Lets the animation after a change end, and the reminders run between two batches. */
+const STALE_SCORE_DELAY_MS = 500;
 
 /** Runs the app's unprompted work until the returned function is called. */
 export function startDayUpdates(
@@ -19,14 +22,19 @@ export function startDayUpdates(
     Promise.resolve(context).then(update).catch(onError);
   };
   const reconcileLater = debounce(() => runUpdate(reconcileReminders), RECONCILE_DELAY_MS);
+  // Each batch notifies of its change, which schedules the next batch.
+  const recalculateLater = debounce(() => runUpdate(recalculateStaleScores), STALE_SCORE_DELAY_MS);
   const refreshAll = () => {
+    recalculateLater();
     runUpdate(refreshEntitlement);
     runUpdate(refreshDay);
   };
 
   const unsubscribers = [
     reconcileLater.cancel,
+    recalculateLater.cancel,
     changes.subscribe(reconcileLater),
+    changes.subscribe(recalculateLater),
     billing.onEntitlementChange(() => runUpdate(refreshEntitlement)),
     clock.subscribeToTicks(MINUTE_MS, () => {
       changes.notify();

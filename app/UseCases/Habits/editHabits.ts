@@ -21,6 +21,7 @@ import { type AppContext, commitChanges } from '@UseCases/context';
 import { getNowTimestamp, getToday, getUpcomingRange } from '@UseCases/Day/currentDay';
 import { replaceBlocks } from '@UseCases/Plan/writeBlocks';
 import { recalculateScores, recalculateScoresOf } from '@UseCases/Scores/recalculateScores';
+import { commitHistoryChange } from '@UseCases/Scores/staleScores';
 
 import { canActivateHabit, findEditableHabit, HabitLimitError } from './habitAccess';
 import { recalculateStreaks, writeHabitLog } from './writeHabitLog';
@@ -69,16 +70,15 @@ export function setHabitArchived(context: AppContext, habit: Habit, archived: bo
   return commitHabit(context, { ...habit, archived });
 }
 
-/** Deletes the habit with its logs and blocks, and recalculates every score that counted it. */
+/** Deletes the habit with its logs and blocks, and removes it from every score that counted it. */
 export function deleteHabit(context: AppContext, habit: Habit): void {
-  const range = getEnclosingRange([
+  const { firstDate } = getEnclosingRange([
     ...habit.schedules.map(({ startDate }) => shiftDate(startDate, -CORRECTION_DAY_COUNT)),
-    getUpcomingRange(context).lastDate,
+    getToday(context),
   ]);
-  commitChanges(context, () => {
-    habitRepository.deleteById(context.database, habit.id);
-    recalculateScores(context, range);
-  });
+  commitHistoryChange(context, firstDate, () =>
+    habitRepository.deleteById(context.database, habit.id),
+  );
 }
 
 /** Ticks, skips or reopens the habit on `date`, together with its block. */

@@ -1,9 +1,10 @@
+import { dailyScoreRepository } from '@Database/Repositories/dailyScoreRepository';
 import { healthDailyRepository } from '@Database/Repositories/healthDailyRepository';
 import { settingsRepository } from '@Database/Repositories/settingsRepository';
-import { ALL_DATES } from '@Domain/Time/localDate';
 import { flagsSlice } from '@Store/flagsSlice';
 import { type AppContext, commitChanges } from '@UseCases/context';
-import { recalculateScoresOf } from '@UseCases/Scores/recalculateScores';
+import { getToday } from '@UseCases/Day/currentDay';
+import { commitHistoryChange } from '@UseCases/Scores/staleScores';
 import { readSettings } from '@UseCases/Settings/readSettings';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
 
@@ -29,14 +30,15 @@ export function unlinkHealth(
   { shouldDeleteData }: { shouldDeleteData: boolean },
 ): void {
   const { database } = context;
-  commitChanges(context, () => {
+  const saveUnlinked = () =>
     settingsRepository.save(database, { ...readSettings(context), healthLinked: false });
-    const deletedRows = shouldDeleteData
-      ? healthDailyRepository.listInRange(database, ALL_DATES)
-      : [];
-    deletedRows.forEach(({ date }) => healthDailyRepository.deleteByDate(database, date));
-    recalculateScoresOf(context, deletedRows);
-  });
+  if (shouldDeleteData) {
+    const firstDate = dailyScoreRepository.findFirstDate(database) ?? getToday(context);
+    commitHistoryChange(context, firstDate, () => {
+      saveUnlinked();
+      healthDailyRepository.deleteAll(database);
+    });
+  } else commitChanges(context, saveUnlinked);
   cancelHealthSync(context);
   context.store.dispatch(flagsSlice.actions.setFlags({ lastHealthSyncMs: null }));
 }
