@@ -1,9 +1,9 @@
 import { useBusyAction } from '@Hooks/useBusyAction';
-import type { ComponentProps } from 'react';
 
-import { Button } from './Button';
+import { type ActionButtonProps, Button } from './Button';
+
 /** Shows a spinner from the tap until `onPress` has finished, and a toast if that fails. */
-export function BusyButton({ onPress, ...props }: Omit<ComponentProps<typeof Button>, 'isBusy'>) {
+export function BusyButton({ onPress, ...props }: ActionButtonProps) {
   const { isBusy, runBusyAction } = useBusyAction();
-  return <Button {...props} isBusy={isBusy} onPress={() => runBusyAction(() => onPress())} />;
+  return <Button {...props} isBusy={isBusy} onPress={() => runBusyAction(onPress)} />;
 }

@@ -2,6 +2,7 @@ import type { IconName } from '@Constants/categories';
 import { COMPACT_FONT_SCALE, CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
 import type { ColorName, Theme, ToneName } from '@Constants/theme';
 import { useTheme } from '@Contexts/contexts';
+import type { UserAction } from '@Hooks/useRunAction';
 import { StyleSheet, View } from 'react-native';
 
 import { commonStyles } from './commonStyles';
@@ -25,6 +26,9 @@ interface ButtonProps extends Action {
   isBusy?: boolean;
   disabled?: boolean;
 }
+
+/** The props of a button whose owner runs `onPress` and reports its failure. */
+export type ActionButtonProps = Omit<ButtonProps, 'onPress' | 'isBusy'> & { onPress: UserAction };
 
 function getVariantColors(
   { colors, tones }: Theme,
@@ -61,9 +65,9 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={disabled || isBusy}
-      isDimmed={disabled ?? false}
-      onPress={() => onPress()}
+      disabled={disabled}
+      // A busy button stays enabled, so that it keeps the keyboard focus.
+      onPress={() => !isBusy && onPress()}
       style={[
         styles.button,
         isSmall && styles.small,
@@ -111,14 +115,24 @@ interface IconButtonProps extends Action {
   icon: IconName;
   color?: ColorName;
   isFilled?: boolean;
+  isBusy?: boolean;
   disabled?: boolean;
 }
 
-export function IconButton({ label, onPress, icon, color, isFilled, disabled }: IconButtonProps) {
+export function IconButton({
+  label,
+  onPress,
+  icon,
+  color,
+  isFilled,
+  isBusy,
+  disabled,
+}: IconButtonProps) {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isBusy}
       disabled={disabled}
       onPress={() => onPress()}
       style={[
@@ -126,7 +140,7 @@ export function IconButton({ label, onPress, icon, color, isFilled, disabled }: 
         isFilled && { borderRadius: RADIUS.pill, backgroundColor: colors.border },
       ]}
     >
-      <Icon name={icon} size={22} color={color} />
+      {isBusy ? <Spinner color={color} /> : <Icon name={icon} size={22} color={color} />}
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import type { ToneName } from '@Constants/theme';
 import { useTheme } from '@Contexts/contexts';
+import { useOptimisticValue } from '@Hooks/useOptimisticValue';
 import { StyleSheet, View } from 'react-native';
 
 import { commonStyles } from './commonStyles';
@@ -14,15 +15,16 @@ interface CheckButtonProps {
 }
 
 export function CheckButton({ label, isChecked, tone, onChange }: CheckButtonProps) {
+  const [showsCheck, changeCheck] = useOptimisticValue(isChecked);
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
-      aria-checked={isChecked}
-      onPress={() => onChange(!isChecked)}
+      aria-checked={showsCheck}
+      onPress={() => changeCheck(!showsCheck, () => onChange(!showsCheck))}
       style={commonStyles.touchTarget}
     >
-      <CheckMark isChecked={isChecked} tone={tone} />
+      <CheckMark isChecked={showsCheck} tone={tone} />
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslate } from '@Contexts/contexts';
-import { useRunAction } from '@Hooks/useRunAction';
+import { useBusyAction } from '@Hooks/useBusyAction';
 import { useShowUndoToast } from '@Hooks/useShowUndoToast';
 import type { AppContext } from '@UseCases/context';
 
@@ -20,7 +20,7 @@ export function DeleteEntryButton<Entry>({
   restoreEntry,
 }: DeleteEntryButtonProps<Entry>) {
   const t = useTranslate();
-  const runAction = useRunAction();
+  const { isBusy, runBusyAction } = useBusyAction();
   const showUndoToast = useShowUndoToast();
 
   function deleteWithUndo(context: AppContext) {
@@ -33,7 +33,8 @@ export function DeleteEntryButton<Entry>({
       icon="trash-outline"
       color="secondary"
       label={t('common.deleteItem', { title })}
-      onPress={() => runAction(deleteWithUndo)}
+      isBusy={isBusy}
+      onPress={() => runBusyAction(deleteWithUndo)}
     />
   );
 }

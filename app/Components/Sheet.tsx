@@ -4,11 +4,11 @@ import { useCurrentSheet, useSheetDismissal, useTheme, useTranslate } from '@Con
 import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useAnnouncement } from '@Hooks/useAnnouncement';
 import { useKeyboardHeight } from '@Hooks/useKeyboardHeight';
-import { type ComponentProps, type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, IconButton } from './Button';
+import { type ActionButtonProps, Button, IconButton } from './Button';
 import { commonStyles } from './commonStyles';
 import { FormScrollView } from './FormScrollView';
 import { Column, Row } from './Stack';
@@ -95,7 +95,7 @@ export function Sheet({
 interface ChoiceSheetProps {
   title: string;
   message: string;
-  choices: ComponentProps<typeof Button>[];
+  choices: ActionButtonProps[];
   cancelLabel?: string;
 }
 

@@ -1,6 +1,8 @@
 import { CurrentSheetProvider, SheetDismissalProvider, useOpenSheet } from '@Contexts/contexts';
 import { scheduleIdleTask } from '@Hooks/scheduleIdleTask';
 import { useBackButton } from '@Hooks/useBackButton';
+import type { UserAction } from '@Hooks/useRunAction';
+import { useRunAction } from '@Hooks/useRunAction';
 import { waitForPaint } from '@Hooks/waitForPaint';
 import { type ReactElement, startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -30,6 +32,7 @@ export function SheetFrame({
   onClose,
 }: SheetFrameProps) {
   const openSheet = useOpenSheet();
+  const runAction = useRunAction();
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isPanelPreloaded, setIsPanelPreloaded] = useState(false);
   const [content, setContent] = useState<ReactElement | null>(null);
@@ -39,10 +42,10 @@ export function SheetFrame({
   const requestClose = () =>
     hasUnsavedChanges ? openSheet(<DiscardSheet onDiscard={closeSheet} />) : closeSheet();
 
-  async function closeSheetAndRun(action: () => unknown) {
+  async function closeSheetAndRun(action: UserAction) {
     closeSheet();
     await waitForPaint();
-    await action();
+    await runAction(action);
   }
 
   useBackButton(requestClose, isOpen);

@@ -24,18 +24,10 @@ export interface Toast {
   description?: string;
   category?: Category;
   action?: Action;
-  /** Draws the toast in the same frame as the change that it confirms, instead of after it. */
-  isUrgent?: boolean;
 }
 
-let pendingToastTimeout: ReturnType<typeof setTimeout> | undefined;
-
 export function showToast(toast: Toast): void {
-  const displayToast = () =>
-    showMessage({ ...toast, duration: toast.action ? ACTION_DURATION_MS : DURATION_MS });
-  clearTimeout(pendingToastTimeout);
-  if (toast.isUrgent) displayToast();
-  else pendingToastTimeout = setTimeout(displayToast);
+  showMessage({ ...toast, duration: toast.action ? ACTION_DURATION_MS : DURATION_MS });
   AccessibilityInfo.announceForAccessibility(
     [toast.message, toast.description].filter(Boolean).join('. '),
   );

@@ -1,4 +1,5 @@
 import type { Theme } from '@Constants/theme';
+import type { UserAction } from '@Hooks/useRunAction';
 import type { Formatter } from '@Locales/createFormatter';
 import type { AppContext } from '@UseCases/context';
 import type { TFunction } from 'i18next';
@@ -29,8 +30,8 @@ export const [OpenSheetProvider, useOpenSheet] =
 /** The sheet that contains the calling component. */
 export const [CurrentSheetProvider, useCurrentSheet] = createRequiredContext<{
   closeSheet: () => void;
-  /** Runs `action` once the sheet has started to close. */
-  closeSheetAndRun: (action: () => unknown) => Promise<void>;
+  /** Runs `action` once the sheet has started to close, and shows a toast if it fails. */
+  closeSheetAndRun: (action: UserAction) => Promise<void>;
 }>('CurrentSheet');
 
 /** Connects a `Sheet` to its frame, which asks before it discards unsaved changes. */

@@ -1,6 +1,6 @@
 import { showToast } from '@Components/Toast';
 import { CATEGORIES } from '@Constants/categories';
-import { useTranslate } from '@Contexts/contexts';
+import { useAppContext, useTranslate } from '@Contexts/contexts';
 import type { Block, BlockStatus } from '@Domain/Plan/block';
 import type { PlanEdit } from '@Domain/Plan/dayPlan';
 import type { LocalDate } from '@Domain/Time/localDate';
@@ -28,6 +28,7 @@ interface RebuildPlanOptions extends RebuildOptions {
 export function usePlanActions() {
   const t = useTranslate();
   const navigation = useNavigation();
+  const context = useAppContext();
   const runAction = useRunAction();
   const showUndoToast = useShowUndoToast();
 
@@ -38,40 +39,38 @@ export function usePlanActions() {
   }
 
   function announceEdit(message: string, edit: PlanEdit) {
-    showUndoToast({ message }, (context) => undoPlanEdit(context, edit));
+    showUndoToast({ message }, () => undoPlanEdit(context, edit));
+  }
+
+  /** Rebuilds `requestedDate` and shows the result. The caller shows the busy state and a failure. */
+  function rebuildPlan(
+    requestedDate: LocalDate,
+    { unchangedMessage, isDateShown, ...options }: RebuildPlanOptions = {},
+  ) {
+    const { date, edit } = rebuildDay(context, requestedDate, options);
+    if (date !== requestedDate) announceEdit(t('plan.toasts.plannedTomorrow'), edit);
+    else if (isEqual(edit.before.blocks, edit.after.blocks))
+      showToast({
+        message: unchangedMessage ?? t(`plan.toasts.${explainUnchangedPlan(context, date)}`),
+        category: CATEGORIES.information,
+      });
+    else announceEdit(t('plan.toasts.rebuilt'), edit);
+    if (!isDateShown || date !== requestedDate) openTab('Plan', { date });
   }
 
   return {
     openTab,
     announceEdit,
-
-    /** Rebuilds `requestedDate` and shows the result. */
-    rebuildPlan: (
-      requestedDate: LocalDate,
-      { unchangedMessage, isDateShown, ...options }: RebuildPlanOptions = {},
-    ) =>
-      runAction((context) => {
-        const { date, edit } = rebuildDay(context, requestedDate, options);
-        const announceRebuild = (message: string) =>
-          showUndoToast({ message, isUrgent: true }, () => undoPlanEdit(context, edit));
-        if (date !== requestedDate) announceRebuild(t('plan.toasts.plannedTomorrow'));
-        else if (isEqual(edit.before.blocks, edit.after.blocks))
-          showToast({
-            message: unchangedMessage ?? t(`plan.toasts.${explainUnchangedPlan(context, date)}`),
-            category: CATEGORIES.information,
-          });
-        else announceRebuild(t('plan.toasts.rebuilt'));
-        if (!isDateShown || date !== requestedDate) openTab('Plan', { date });
-      }),
+    rebuildPlan,
 
     changeBlockStatus: (block: Block, status: BlockStatus) =>
-      runAction((context) => {
+      runAction(() => {
         setBlockStatus(context, block, status);
         context.device.playHaptic(status === 'done' ? 'success' : 'selection');
       }),
 
     focusOnBlock: (block: Block) =>
-      runAction((context) => {
+      runAction(() => {
         startFocusSession(context, getBlockFocusMin(context, block), block.id);
         openTab('Focus');
       }),

@@ -5,11 +5,13 @@ import { describeError } from '@Locales/describeError';
 import type { AppContext } from '@UseCases/context';
 import { PlacementError } from '@UseCases/Plan/writeBlocks';
 
+export type UserAction = (context: AppContext) => unknown;
+
 /** Returns a function that runs a user action and shows a toast if it throws or rejects. */
 export function useRunAction() {
   const context = useAppContext();
 
-  return async function runAction(action: (context: AppContext) => unknown): Promise<void> {
+  return async function runAction(action: UserAction): Promise<void> {
     try {
       await action(context);
     } catch (error) {

@@ -15,6 +15,7 @@ import {
 } from '@Contexts/contexts';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useQuery, useToday } from '@Hooks/useQuery';
+import { waitForPaint } from '@Hooks/waitForPaint';
 import { useNavigation } from '@react-navigation/native';
 import { MoodSheet } from '@Screens/CheckIn/MoodSheet';
 import { IntakeSheet } from '@Screens/Intake/IntakeSheet';
@@ -40,8 +41,9 @@ function OptionCard({ category, title, subtitle, onPress }: AddOption) {
       aria-label={`${title}, ${subtitle}`}
       style={[styles.card, isNarrow && styles.narrowCard, { backgroundColor: colors.card }]}
       onPress={() => {
-        closeSheet();
         onPress();
+        // This sheet starts to slide out once the tap's answer has been drawn.
+        void waitForPaint().then(closeSheet);
       }}
     >
       <CornerDiscs color={tones[category.tone].tint} size={isNarrow ? 76 : 110} />

@@ -3,6 +3,7 @@ import { SheetBackdrop } from '@Components/SheetBackdrop';
 import { Spinner } from '@Components/Spinner';
 import { useAppContext } from '@Contexts/contexts';
 import { listStatementGetters } from '@Database/preparedStatements';
+import { buildDayPlan } from '@Domain/Plan/Rebuild/buildDayPlan';
 import { padRange } from '@Domain/Time/localDate';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
@@ -15,7 +16,9 @@ import { getUpcomingRange } from '@UseCases/Day/currentDay';
 import { listHabitViews } from '@UseCases/Habits/readHabits';
 import { listCorrelations } from '@UseCases/Insights/readSeries';
 import { listBlocks } from '@UseCases/Plan/readSchedule';
+import { rebuildDay } from '@UseCases/Plan/rebuildDay';
 import { readFeatureAccess } from '@UseCases/Premium/entitlementCache';
+import { readTaskGroups } from '@UseCases/Tasks/readTaskGroups';
 import { attempt, chunk } from 'es-toolkit';
 import { useEffect } from 'react';
 import { createFormControl } from 'react-hook-form';
@@ -30,6 +33,7 @@ const MODULE_LOADERS = [
   () => [createFormControl(), zodResolver],
   () => [AddSheet, MoodSheet, BlockSheet],
   () => [IntakeSheet, TaskSheet],
+  () => [rebuildDay, buildDayPlan],
   ...Object.values(SCREEN_LOADERS),
 ];
 
@@ -57,6 +61,7 @@ function listDatabaseTasks(context: AppContext): (() => unknown)[] {
       (getters) => () => getters.forEach((getStatement) => getStatement(context.database)),
     ),
     () => listBlocks(context, padRange(getUpcomingRange(context), 1)),
+    () => readTaskGroups(context),
     () => listHabitViews(context),
     () => readFeatureAccess(context).hasDeepAnalytics && listCorrelations(context),
   ];

@@ -89,6 +89,25 @@ test('a ticked block shows its check mark before it leaves the list', async () =
   expect(getControl('Mark “Report” as done', 'checkbox')).toBeChecked();
 });
 
+test('two quick logs within one frame are both stored', async () => {
+  await renderHome();
+
+  fireEvent.press(getControl('+250 ml'));
+  await pressControl('+250 ml');
+
+  expect(getControl('+250 ml, 500/2,000')).toBeOnTheScreen();
+});
+
+test('a tick is drawn before it is stored', async () => {
+  const context = await renderHome();
+
+  fireEvent.press(getControl('Mark “Report” as done', 'checkbox'));
+
+  expect(getControl('Mark “Report” as done', 'checkbox')).toBeChecked();
+  expect(findDailyScore(context)?.integrity).toBe(0);
+  await advanceTimers();
+});
+
 test('a tick that cannot be stored leaves the block open', async () => {
   setDatabaseReadOnly(await renderHome(), true);
 

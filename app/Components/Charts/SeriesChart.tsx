@@ -43,7 +43,7 @@ export function SeriesChart({
   onSelect,
   referenceValue,
   showsTrend,
-  firstEmphasizedIndex = showsTrend ? series.length - 1 : 0,
+  firstEmphasizedIndex = 0,
 }: SeriesChartProps) {
   const { colors, tones } = useTheme();
   const formatter = useFormatter();
@@ -65,6 +65,7 @@ export function SeriesChart({
       : createBarPath(getX(index), Math.min(yAxis.toPixel(value), HEIGHT - 2), barWidth),
   );
 
+  const mutedCount = showsTrend ? series.length - 1 : firstEmphasizedIndex;
   const tone = tones[CATEGORIES[metric].tone];
   const createTrendPath = line<number | null>(
     (_, index) => getX(index),
@@ -90,11 +91,11 @@ export function SeriesChart({
       }
     >
       <Path
-        d={bars.slice(0, firstEmphasizedIndex).join('')}
+        d={bars.slice(0, mutedCount).join('')}
         fill={showsTrend ? tone.fill : colors.secondary}
         opacity={0.4}
       />
-      <Path d={bars.slice(firstEmphasizedIndex).join('')} fill={tone.fill} />
+      <Path d={bars.slice(mutedCount).join('')} fill={tone.fill} />
       {showsTrend && (
         <Path
           d={createTrendPath(listWeeklyAverages(series)) ?? ''}

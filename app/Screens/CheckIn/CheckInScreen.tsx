@@ -11,7 +11,7 @@ import { Row } from '@Components/Stack';
 import { Tag } from '@Components/Tag';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
-import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
+import { useAppContext, useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { checkInInputSchema, MAX_NOTE_LENGTH } from '@Domain/CheckIn/checkIn';
 import type { HealthDaily } from '@Domain/Health/healthDaily';
 import type { Recovery } from '@Domain/Scores/recovery';
@@ -19,7 +19,6 @@ import { HOUR_MIN } from '@Domain/Time/units';
 import { useHealthProviderName } from '@Hooks/useHealthProviderName';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery } from '@Hooks/useQuery';
-import { useRunAction } from '@Hooks/useRunAction';
 import { type FieldProps, useValidatedForm } from '@Hooks/useValidatedForm';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { describeSleep } from '@Screens/Health/healthText';
@@ -108,7 +107,7 @@ function readRecovery(context: AppContext): Recovery {
 export function CheckInScreen() {
   const t = useTranslate();
   const navigation = useNavigation();
-  const runAction = useRunAction();
+  const context = useAppContext();
   const openSheet = useOpenSheet();
   const { rebuildPlan } = usePlanActions();
   const { checkIn, health } = useQuery(readRecovery);
@@ -122,16 +121,14 @@ export function CheckInScreen() {
   });
 
   function submitCheckIn({ shouldRebuild }: { shouldRebuild: boolean }) {
-    return form.submitForm((input) =>
-      runAction(async (context) => {
-        saveCheckIn(context, input);
-        isSaved.current = true;
-        if (shouldRebuild)
-          await rebuildPlan(getToday(context), { unchangedMessage: t('checkIn.planUnchanged') });
-        else navigation.goBack();
-        runAutopilot(context);
-      }),
-    );
+    return form.submitForm((input) => {
+      saveCheckIn(context, input);
+      isSaved.current = true;
+      if (shouldRebuild)
+        rebuildPlan(getToday(context), { unchangedMessage: t('checkIn.planUnchanged') });
+      else navigation.goBack();
+      runAutopilot(context);
+    });
   }
 
   return (

@@ -11,9 +11,7 @@ import { CATEGORIES } from '@Constants/categories';
 import { useFormatter, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import type { Habit } from '@Domain/Habits/habit';
 import type { HabitDay } from '@Domain/Habits/habitDay';
-import { useBusyAction } from '@Hooks/useBusyAction';
 import { useQuery } from '@Hooks/useQuery';
-import { useRunAction } from '@Hooks/useRunAction';
 import { formatPercent } from '@Locales/formatPercent';
 import { joinDetails } from '@Locales/joinDetails';
 import { useNavigation } from '@react-navigation/native';
@@ -41,15 +39,13 @@ function HabitActions({
 }) {
   const t = useTranslate();
   const navigation = useNavigation();
-  const runAction = useRunAction();
   const openSheet = useOpenSheet();
   const changeStatus = useChangeHabitStatus(habit);
   const canActivate = useQuery(canActivateHabit);
-  const { isBusy: isDeleting, runBusyAction } = useBusyAction();
 
-  function toggleArchived() {
-    if (habit.archived && !canActivate) return navigation.navigate('Paywall', { source: 'habits' });
-    return runAction((context) => setHabitArchived(context, habit, !habit.archived));
+  function toggleArchived(context: AppContext) {
+    if (habit.archived && !canActivate) navigation.navigate('Paywall', { source: 'habits' });
+    else setHabitArchived(context, habit, !habit.archived);
   }
 
   function removeHabit(context: AppContext) {
@@ -61,13 +57,7 @@ function HabitActions({
     <ChoiceSheet
       title={t('habits.deleteTitle')}
       message={t('habits.deleteMessage')}
-      choices={[
-        {
-          label: t('habits.deleteConfirm'),
-          variant: 'danger',
-          onPress: () => runBusyAction(removeHabit),
-        },
-      ]}
+      choices={[{ label: t('habits.deleteConfirm'), variant: 'danger', onPress: removeHabit }]}
     />
   );
   return (
@@ -91,7 +81,7 @@ function HabitActions({
           fill
           variant="danger"
           label={t('common.delete')}
-          isBusy={isDeleting}
+
           onPress={() => openSheet(confirmation)}
         />
       </Row>

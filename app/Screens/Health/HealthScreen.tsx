@@ -10,7 +10,6 @@ import { type DailyValue, listValues } from '@Domain/Insights/series';
 import { useHealthProviderName } from '@Hooks/useHealthProviderName';
 import { useQuery } from '@Hooks/useQuery';
 import { useRefreshControl } from '@Hooks/useRefreshControl';
-import { useRunAction } from '@Hooks/useRunAction';
 import { unlinkHealth } from '@UseCases/Health/linkHealth';
 import { readHealthHistory, readHealthLinkStatus } from '@UseCases/Health/readHealth';
 
@@ -45,17 +44,21 @@ function HealthCharts() {
 
 function UnlinkButton() {
   const t = useTranslate();
-  const runAction = useRunAction();
   const openSheet = useOpenSheet();
-  const runUnlink = (shouldDeleteData: boolean) =>
-    runAction((context) => unlinkHealth(context, { shouldDeleteData }));
   const confirmation = (
     <ChoiceSheet
       title={t('health.unlinkTitle')}
       message={t('health.unlinkMessage')}
       choices={[
-        { label: t('health.unlinkKeep'), onPress: () => runUnlink(false) },
-        { label: t('health.unlinkDelete'), variant: 'danger', onPress: () => runUnlink(true) },
+        {
+          label: t('health.unlinkKeep'),
+          onPress: (context) => unlinkHealth(context, { shouldDeleteData: false }),
+        },
+        {
+          label: t('health.unlinkDelete'),
+          variant: 'danger',
+          onPress: (context) => unlinkHealth(context, { shouldDeleteData: true }),
+        },
       ]}
     />
   );

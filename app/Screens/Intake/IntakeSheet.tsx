@@ -24,7 +24,7 @@ import { isFutureTime, logIntake } from '@UseCases/Intake/logIntake';
 import { useState } from 'react';
 import * as z from 'zod';
 
-import { useAnnounceDrink } from './hooks/useLogDrink';
+import { useAnnounceDrink } from './hooks/useAnnounceDrink';
 
 const WATER_PRESETS_ML = [150, 250, 330, 500];
 

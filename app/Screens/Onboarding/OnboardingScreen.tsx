@@ -9,11 +9,11 @@ import { useTheme, useTranslate } from '@Contexts/contexts';
 import { type Settings, settingsSchema } from '@Domain/Settings/settings';
 import { useBackButton } from '@Hooks/useBackButton';
 import { useQuery } from '@Hooks/useQuery';
-import { useRunAction } from '@Hooks/useRunAction';
 import { useValidatedForm, type ValidatedForm } from '@Hooks/useValidatedForm';
 import { useNavigation } from '@react-navigation/native';
 import { HealthIntroduction } from '@Screens/Health/Components/HealthIntroduction';
 import { SETTINGS_SECTIONS } from '@Screens/Settings/Components/SettingsFields';
+import type { AppContext } from '@UseCases/context';
 import { readSettings } from '@UseCases/Settings/readSettings';
 import { updateSettings } from '@UseCases/Settings/updateSettings';
 import { clamp, omit } from 'es-toolkit';
@@ -82,7 +82,6 @@ function StepDots({ stepIndex }: { stepIndex: number }) {
 export function OnboardingScreen() {
   const t = useTranslate();
   const navigation = useNavigation();
-  const runAction = useRunAction();
   const settings = useQuery(readSettings);
   const form = useValidatedForm(settingsSchema, settings);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -92,12 +91,11 @@ export function OnboardingScreen() {
   // Leaving a step in either direction validates it, so an error is never on a hidden step.
   const goToStep = (index: number) =>
     form.submitForm(() => setSelectedIndex(clamp(index, 0, STEPS.length - 1)));
-  const finishOnboarding = () =>
+  const finishOnboarding = (context: AppContext) =>
     form.submitForm((values) =>
-      runAction((context) =>
-        updateSettings(context, { ...omit(values, ['locale', 'healthLinked']), onboarded: true }),
-      ),
+      updateSettings(context, { ...omit(values, ['locale', 'healthLinked']), onboarded: true }),
     );
+
   useBackButton(() => goToStep(selectedIndex - 1), stepIndex > 0);
 
   return (

@@ -1,4 +1,4 @@
-import { Button } from '@Components/Button';
+import { BusyButton } from '@Components/BusyButton';
 import { commonStyles } from '@Components/commonStyles';
 import { Disclaimer } from '@Components/Disclaimer';
 import { EmptyState } from '@Components/EmptyState';
@@ -40,11 +40,12 @@ export function PulseScreen() {
   // Another screen on top, such as one opened by a notification, turns the camera off.
   if (!isFocused && stage.name === 'measuring') setStage({ name: 'interrupted' });
 
-  const startMeasuring = () =>
-    runAction(async ({ pulseCamera }) => {
-      if ((await pulseCamera.requestPermission()) === 'granted') setStage({ name: 'measuring' });
-      reloadQuery();
-    });
+  async function startMeasuring({ pulseCamera }: AppContext) {
+    if ((await pulseCamera.requestPermission()) === 'granted') setStage({ name: 'measuring' });
+    reloadQuery();
+  }
+
+  const retryMeasuring = () => runAction(startMeasuring);
 
   if (stage.name === 'measuring')
     return (
@@ -55,7 +56,7 @@ export function PulseScreen() {
       />
     );
   if (stage.name === 'result')
-    return <PulseResult estimate={stage.estimate} onRetry={startMeasuring} onClose={resetStage} />;
+    return <PulseResult estimate={stage.estimate} onRetry={retryMeasuring} onClose={resetStage} />;
 
   const failure = stage.name === 'noCamera' || stage.name === 'interrupted' ? stage.name : null;
   const problem = permission === 'denied' ? 'denied' : failure;
@@ -65,7 +66,7 @@ export function PulseScreen() {
       onPress: () => runAction(({ device }) => device.openAppSettings()),
     },
     noCamera: undefined,
-    interrupted: { label: t('common.tryAgain'), onPress: startMeasuring },
+    interrupted: { label: t('common.tryAgain'), onPress: retryMeasuring },
   };
   return (
     <Screen
@@ -73,7 +74,12 @@ export function PulseScreen() {
       title={t('pulse.title')}
       footer={
         problem === null && (
-          <Button variant="red" icon="heart" label={t('pulse.start')} onPress={startMeasuring} />
+          <BusyButton
+            variant="red"
+            icon="heart"
+            label={t('pulse.start')}
+            onPress={startMeasuring}
+          />
         )
       }
     >

@@ -49,7 +49,7 @@ export function TaskSheet({ task }: { task?: Task }) {
     else addTasks(context, [input]);
     showToast({
       message: t('tasks.saved'),
-      action: { label: t('plan.replan'), onPress: () => rebuildPlan(today) },
+      action: { label: t('plan.replan'), onPress: () => runAction(() => rebuildPlan(today)) },
     });
   });
 
@@ -69,9 +69,7 @@ export function TaskSheet({ task }: { task?: Task }) {
             icon="trash-outline"
             color="red"
             label={t('tasks.delete')}
-            onPress={() =>
-              closeSheetAndRun(() => runAction((context) => removeTask(context, task)))
-            }
+            onPress={() => closeSheetAndRun((context) => removeTask(context, task))}
           />
         )
       }

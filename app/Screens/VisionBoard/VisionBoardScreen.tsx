@@ -3,8 +3,9 @@ import { EmptyState } from '@Components/EmptyState';
 import { Screen } from '@Components/Screen';
 import { Caption } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
-import { useAppContext, useOpenSheet, useTranslate } from '@Contexts/contexts';
+import { useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { useQuery } from '@Hooks/useQuery';
+import type { AppContext } from '@UseCases/context';
 import { addVisionCard, listVisionCards } from '@UseCases/Vision/visionCards';
 
 import { CardGrid } from './Components/CardGrid';
@@ -13,10 +14,9 @@ import { VisionCardSheet } from './VisionCardSheet';
 export function VisionBoardScreen() {
   const t = useTranslate();
   const openSheet = useOpenSheet();
-  const context = useAppContext();
   const cards = useQuery(listVisionCards);
 
-  async function pickPhoto() {
+  async function pickPhoto(context: AppContext) {
     const card = await addVisionCard(context);
     if (card) openSheet(<VisionCardSheet card={card} />);
   }

@@ -3,7 +3,6 @@ import { TextField } from '@Components/Fields/TextField';
 import { ChoiceSheet, Sheet } from '@Components/Sheet';
 import { useCurrentSheet, useOpenSheet, useTranslate } from '@Contexts/contexts';
 import { captionInputSchema, MAX_CAPTION_LENGTH, type VisionCard } from '@Domain/Vision/visionCard';
-import { useRunAction } from '@Hooks/useRunAction';
 import { useSubmitSheet } from '@Hooks/useSubmitSheet';
 import { useValidatedForm } from '@Hooks/useValidatedForm';
 import type { AppContext } from '@UseCases/context';
@@ -14,7 +13,6 @@ import { CardImage } from './Components/CardImage';
 
 export function VisionCardSheet({ card }: { card: VisionCard }) {
   const t = useTranslate();
-  const runAction = useRunAction();
   const openSheet = useOpenSheet();
   const { closeSheet } = useCurrentSheet();
   const { height } = useWindowDimensions();
@@ -32,9 +30,7 @@ export function VisionCardSheet({ card }: { card: VisionCard }) {
     <ChoiceSheet
       title={t('vision.deleteTitle')}
       message={t('vision.deleteMessage')}
-      choices={[
-        { label: t('common.delete'), variant: 'danger', onPress: () => runAction(removeCard) },
-      ]}
+      choices={[{ label: t('common.delete'), variant: 'danger', onPress: removeCard }]}
     />
   );
   return (

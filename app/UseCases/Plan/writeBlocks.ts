@@ -7,7 +7,7 @@ import { getSingleDateRange, type LocalDate } from '@Domain/Time/localDate';
 import type { AppContext } from '@UseCases/context';
 import { getNowTimestamp } from '@UseCases/Day/currentDay';
 import { recalculateScoresOf } from '@UseCases/Scores/recalculateScores';
-import { differenceWith, isEqual, sumBy, uniq } from 'es-toolkit';
+import { differenceBy, differenceWith, isEqual, sumBy, uniq } from 'es-toolkit';
 
 // The functions of this module are steps of a use case and run inside its transaction.
 
@@ -56,7 +56,9 @@ export function replaceBlocks(context: AppContext, before: Block[], after: Block
     first.id === second.id && isEqual(first, second);
   const removed = differenceWith(before, after, isUnchanged);
   const added = differenceWith(after, before, isUnchanged);
-  removed.forEach(({ id }) => blockRepository.deleteById(context.database, id));
+  differenceBy(removed, added, ({ id }) => id).forEach(({ id }) =>
+    blockRepository.deleteById(context.database, id),
+  );
   added.forEach((block) => blockRepository.save(context.database, block));
   uniq(removed.map(({ date }) => date)).forEach((date) => clearStaleReplannedFlags(context, date));
 

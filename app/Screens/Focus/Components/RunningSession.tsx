@@ -66,13 +66,7 @@ export function RunningSession({ session }: { session: ActiveSession }) {
       title={t('focus.abandonTitle')}
       message={t('focus.abandonMessage')}
       cancelLabel={t('focus.keepGoing')}
-      choices={[
-        {
-          label: t('focus.abandonConfirm'),
-          variant: 'danger',
-          onPress: () => runAction(endFocusSession),
-        },
-      ]}
+      choices={[{ label: t('focus.abandonConfirm'), variant: 'danger', onPress: endFocusSession }]}
     />
   );
   return (

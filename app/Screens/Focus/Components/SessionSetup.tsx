@@ -14,7 +14,7 @@ import { TabHeader } from '@Components/TabHeader';
 import { Caption, Text } from '@Components/Text';
 import { CATEGORIES } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
-import { useAppContext, useFormatter, useTranslate } from '@Contexts/contexts';
+import { useFormatter, useTranslate } from '@Contexts/contexts';
 import { MAX_FOCUS_MIN, MIN_FOCUS_MIN } from '@Domain/Focus/focusSession';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import { useQuery } from '@Hooks/useQuery';
@@ -30,7 +30,6 @@ import { FocusTargetCard } from './FocusTargetCard';
 export function SessionSetup() {
   const t = useTranslate();
   const { formatDuration, formatTimestamp } = useFormatter();
-  const context = useAppContext();
   const { blockViews, sessions } = useQuery(readFocusDay);
   const isNarrow = useIsNarrow();
   const [plannedMin, setPlannedMin] = useState(25);
@@ -76,7 +75,7 @@ export function SessionSetup() {
         <BusyButton
           icon="play"
           label={t('focus.start')}
-          onPress={() => startFocusSession(context, plannedMin)}
+          onPress={(context) => startFocusSession(context, plannedMin)}
         />
       </Card>
       <DeferredMount>

@@ -8,6 +8,7 @@ import type { Theme } from '@Constants/theme';
 import { useFormatter, useTheme, useTranslate } from '@Contexts/contexts';
 import type { Habit } from '@Domain/Habits/habit';
 import type { HabitDay } from '@Domain/Habits/habitDay';
+import { useOptimisticValue } from '@Hooks/useOptimisticValue';
 import { memoize } from 'es-toolkit';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -38,14 +39,21 @@ interface HabitWeekProps {
 const DayButton = memo(function DayButton({
   habit,
   date,
-  state,
+  state: storedState,
   isEditable,
 }: Omit<HabitWeekProps, 'days'> & HabitDay) {
   const t = useTranslate();
   const stateStyles = getStateStyles(useTheme());
   const { formatDate } = useFormatter();
   const changeStatus = useChangeHabitStatus(habit);
+  const [state, changeState] = useOptimisticValue(storedState);
   const icon = STATE_ICONS[state];
+
+  function toggleDone() {
+    // Only the stored schedule tells which state an unticked day has.
+    if (state === 'done') void changeStatus(date, 'open');
+    else changeState('done', () => changeStatus(date, 'done'));
+  }
   return (
     <Touchable
       isDimmed={false}
@@ -55,7 +63,7 @@ const DayButton = memo(function DayButton({
       accessibilityActions={[{ name: 'longpress', label: t('block.skip') }]}
       onAccessibilityAction={() => changeStatus(date, 'skipped')}
       disabled={!isEditable}
-      onPress={() => changeStatus(date, state === 'done' ? 'open' : 'done')}
+      onPress={toggleDone}
       onLongPress={() => changeStatus(date, 'skipped')}
       style={styles.day}
     >

@@ -8,12 +8,15 @@ import { Touchable } from '@Components/Touchable';
 import { CATEGORIES, type Category } from '@Constants/categories';
 import { RADIUS } from '@Constants/layout';
 import { useFormatter, useOpenSheet, useTheme, useTranslate } from '@Contexts/contexts';
-import { QUICK_LOGS } from '@Domain/Intake/intakeLog';
+import { type IntakeKind, QUICK_LOGS } from '@Domain/Intake/intakeLog';
 import { useIsNarrow } from '@Hooks/useContentWidth';
+import { useOptimisticValue } from '@Hooks/useOptimisticValue';
+import { useRunAction } from '@Hooks/useRunAction';
 import { useNavigation } from '@react-navigation/native';
 import { MoodSheet } from '@Screens/CheckIn/MoodSheet';
-import { useLogDrink } from '@Screens/Intake/hooks/useLogDrink';
+import { useAnnounceDrink } from '@Screens/Intake/hooks/useAnnounceDrink';
 import { IntakeSheet } from '@Screens/Intake/IntakeSheet';
+import { logIntake } from '@UseCases/Intake/logIntake';
 import type { TodayOverview } from '@UseCases/Scores/readTodayOverview';
 import { StyleSheet } from 'react-native';
 
@@ -61,31 +64,41 @@ function Tile({ category, title, subtitle, progress = 0, onPress, onLongPress }:
   );
 }
 
-export function QuickLog({ overview }: { overview: TodayOverview }) {
+/** A tap logs the usual drink, and a long press offers other amounts. */
+function DrinkTile({ kind, total, target }: { kind: IntakeKind; total: number; target: number }) {
   const t = useTranslate();
   const { formatInteger, formatMetric } = useFormatter();
+  const openSheet = useOpenSheet();
+  const runAction = useRunAction();
+  const announceDrink = useAnnounceDrink();
+  const [shownTotal, changeTotal] = useOptimisticValue(total);
+  const drink = QUICK_LOGS[kind];
+  const isWater = kind === 'water';
+
+  const logDrink = () => runAction((context) => announceDrink(logIntake(context, drink)));
+
+  return (
+    <Tile
+      category={CATEGORIES[kind]}
+      title={isWater ? `+${formatMetric(kind, drink.amount)}` : t('home.oneCoffee')}
+      subtitle={`${formatInteger(shownTotal)}/${isWater ? formatInteger(target) : formatMetric(kind, target)}`}
+      progress={calculateProgress(shownTotal, target)}
+      onPress={() => changeTotal(shownTotal + drink.amount, logDrink)}
+      onLongPress={() => openSheet(<IntakeSheet kind={kind} />)}
+    />
+  );
+}
+
+export function QuickLog({ overview }: { overview: TodayOverview }) {
+  const t = useTranslate();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const logDrink = useLogDrink();
   const { intake, goals, latestMood, latestBpm } = overview;
+
   return (
     <Row gap={8} align="stretch">
-      <Tile
-        category={CATEGORIES.water}
-        title={`+${formatMetric('water', QUICK_LOGS.water.amount)}`}
-        subtitle={`${formatInteger(intake.waterMl)}/${formatInteger(goals.waterGoalMl)}`}
-        progress={calculateProgress(intake.waterMl, goals.waterGoalMl)}
-        onPress={() => logDrink(QUICK_LOGS.water)}
-        onLongPress={() => openSheet(<IntakeSheet kind="water" />)}
-      />
-      <Tile
-        category={CATEGORIES.caffeine}
-        title={t('home.oneCoffee')}
-        subtitle={`${formatInteger(intake.caffeineMg)}/${formatMetric('caffeine', goals.caffeineCapMg)}`}
-        progress={calculateProgress(intake.caffeineMg, goals.caffeineCapMg)}
-        onPress={() => logDrink(QUICK_LOGS.caffeine)}
-        onLongPress={() => openSheet(<IntakeSheet kind="caffeine" />)}
-      />
+      <DrinkTile kind="water" total={intake.waterMl} target={goals.waterGoalMl} />
+      <DrinkTile kind="caffeine" total={intake.caffeineMg} target={goals.caffeineCapMg} />
       <Tile
         category={CATEGORIES.mood}
         title={t('ratings.mood.label')}

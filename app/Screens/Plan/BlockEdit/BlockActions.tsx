@@ -1,4 +1,3 @@
-import type { Action } from '@Components/Button';
 import { commonStyles } from '@Components/commonStyles';
 import { Icon } from '@Components/Icon';
 import { Row } from '@Components/Stack';
@@ -10,7 +9,7 @@ import { useCurrentSheet, useTheme, useTranslate } from '@Contexts/contexts';
 import { type Block, isOpen } from '@Domain/Plan/block';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useToday } from '@Hooks/useQuery';
-import { useRunAction } from '@Hooks/useRunAction';
+import { type UserAction } from '@Hooks/useRunAction';
 import { canFocusOn } from '@UseCases/Focus/readFocusDay';
 import { duplicateBlock } from '@UseCases/Plan/copyBlock';
 import { StyleSheet } from 'react-native';
@@ -19,11 +18,10 @@ import { StyleSheet } from 'react-native';
 export function BlockActions({ block, disabled }: { block: Block; disabled: boolean }) {
   const t = useTranslate();
   const { colors } = useTheme();
-  const runAction = useRunAction();
   const { closeSheetAndRun } = useCurrentSheet();
   const { announceEdit, changeBlockStatus, focusOnBlock } = usePlanActions();
   const today = useToday();
-  const actions: (Action & { icon: IconName; isOffered: boolean })[] = [
+  const actions: { icon: IconName; label: string; isOffered: boolean; onPress: UserAction }[] = [
     {
       icon: 'play-outline',
       label: t('tabs.Focus'),
@@ -52,10 +50,8 @@ export function BlockActions({ block, disabled }: { block: Block; disabled: bool
       icon: 'copy-outline',
       label: t('block.duplicate'),
       isOffered: true,
-      onPress: () =>
-        runAction((context) =>
-          announceEdit(t('plan.toasts.duplicated'), duplicateBlock(context, block)),
-        ),
+      onPress: (context) =>
+        announceEdit(t('plan.toasts.duplicated'), duplicateBlock(context, block)),
     },
   ];
   return (

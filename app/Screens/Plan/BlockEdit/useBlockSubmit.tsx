@@ -3,7 +3,6 @@ import { useAppContext, useCurrentSheet, useOpenSheet, useTranslate } from '@Con
 import type { Block } from '@Domain/Plan/block';
 import type { BlockInput } from '@Domain/Plan/blockInput';
 import { usePlanActions } from '@Hooks/usePlanActions';
-import { useRunAction } from '@Hooks/useRunAction';
 import type { ValidatedForm } from '@Hooks/useValidatedForm';
 import { describeObstacle } from '@Locales/blockText';
 import { toBlockInput } from '@UseCases/Plan/blockDefaults';
@@ -18,7 +17,6 @@ import { useState } from 'react';
 export function useBlockSubmit(form: ValidatedForm<BlockInput>, block: Block | undefined) {
   const t = useTranslate();
   const context = useAppContext();
-  const runAction = useRunAction();
   const openSheet = useOpenSheet();
   const { closeSheet, closeSheetAndRun } = useCurrentSheet();
   const { announceEdit } = usePlanActions();
@@ -29,12 +27,11 @@ export function useBlockSubmit(form: ValidatedForm<BlockInput>, block: Block | u
     variant: 'primary' | 'danger',
     applyScope: (scope: RoutineScope) => unknown,
   ) {
-    const runWithScope = (scope: RoutineScope) => runAction(() => applyScope(scope));
-    if (!block?.routineId) return runWithScope('day');
+    if (!block?.routineId) return applyScope('day');
     const choices = (['day', 'future'] as const).map((scope) => ({
       label: t(`block.scopes.${scope}`),
       variant,
-      onPress: () => runWithScope(scope),
+      onPress: () => applyScope(scope),
     }));
     openSheet(<ChoiceSheet title={title} message={t('block.scopeMessage')} choices={choices} />);
   }
@@ -56,7 +53,7 @@ export function useBlockSubmit(form: ValidatedForm<BlockInput>, block: Block | u
         if (block && !form.isDirty) return closeSheet();
         const changesWeekdays =
           block !== undefined && !isEqual(input.weekdays, toBlockInput(context, block).weekdays);
-        if (changesWeekdays) return runAction(() => saveInput(input, 'future'));
+        if (changesWeekdays) return saveInput(input, 'future');
         return chooseScope(t('block.changeRoutine'), 'primary', (scope) => saveInput(input, scope));
       }),
 

@@ -13,7 +13,6 @@ import { isOutsideWorkHours } from '@Domain/Plan/dayPlan';
 import { type LocalDate, shiftDate } from '@Domain/Time/localDate';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery } from '@Hooks/useQuery';
-import { useRunAction } from '@Hooks/useRunAction';
 import { useShowUndoToast } from '@Hooks/useShowUndoToast';
 import { joinDetails } from '@Locales/joinDetails';
 import { TaskSheet } from '@Screens/Tasks/TaskSheet';
@@ -33,7 +32,6 @@ function UnplacedCard({
 }: UnplacedTaskView & { date: LocalDate }) {
   const t = useTranslate();
   const { formatDuration } = useFormatter();
-  const runAction = useRunAction();
   const showUndoToast = useShowUndoToast();
   const openSheet = useOpenSheet();
 
@@ -62,7 +60,7 @@ function UnplacedCard({
             variant="secondary"
             icon="arrow-forward"
             label={t('plan.unplaced.nextDay')}
-            onPress={() => runAction(moveToNextDay)}
+            onPress={moveToNextDay}
           />
         )}
         <Button

@@ -145,8 +145,10 @@ export function TimelineView({ timeline, today }: { timeline: Timeline; today: L
               const { height } = getTileBox(scale, view.interval);
               const isInViewport = hasOverlap({ start: top, end: top + height }, openingViewport);
               if (!isInViewport && !wasShown) return null;
+              // The user may have scrolled to the time of a block that they add.
+              const isDeferred = !isInViewport && view.block.source !== 'user';
               return (
-                <DeferredMount key={id} isDeferred={!isInViewport}>
+                <DeferredMount key={id} isDeferred={isDeferred}>
                   <BlockTile
                     view={view}
                     interval={interval}

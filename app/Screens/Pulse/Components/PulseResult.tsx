@@ -1,3 +1,4 @@
+import { BusyButton } from '@Components/BusyButton';
 import { Button } from '@Components/Button';
 import { ProgressRing } from '@Components/Charts/ProgressRing';
 import { commonStyles } from '@Components/commonStyles';
@@ -12,7 +13,7 @@ import { showToast } from '@Components/Toast';
 import { CATEGORIES } from '@Constants/categories';
 import { useAppContext, useTranslate } from '@Contexts/contexts';
 import type { PulseEstimate } from '@Domain/Pulse/estimatePulse';
-import { useRunAction } from '@Hooks/useRunAction';
+import type { AppContext } from '@UseCases/context';
 import { logPulse } from '@UseCases/Pulse/pulseReadings';
 import { useEffect } from 'react';
 
@@ -31,16 +32,14 @@ interface PulseResultProps {
 export function PulseResult({ estimate: { bpm, quality }, onRetry, onClose }: PulseResultProps) {
   const t = useTranslate();
   const { device } = useAppContext();
-  const runAction = useRunAction();
   const isPoor = quality === 'poor';
   useEffect(() => device.playHaptic(isPoor ? 'warning' : 'success'), [device, isPoor]);
 
-  const saveReading = (measuredBpm: number) =>
-    runAction((context) => {
-      logPulse(context, measuredBpm, quality);
-      showToast({ message: t('pulse.saved') });
-      onClose();
-    });
+  function saveReading(context: AppContext, measuredBpm: number) {
+    logPulse(context, measuredBpm, quality);
+    showToast({ message: t('pulse.saved') });
+    onClose();
+  }
 
   return (
     <Screen
@@ -50,10 +49,10 @@ export function PulseResult({ estimate: { bpm, quality }, onRetry, onClose }: Pu
         <>
           {isPoor && <Button variant="red" label={t('common.tryAgain')} onPress={onRetry} />}
           {bpm !== null && (
-            <Button
+            <BusyButton
               variant={isPoor ? 'secondary' : 'red'}
               label={t(isPoor ? 'pulse.saveAnyway' : 'common.save')}
-              onPress={() => saveReading(bpm)}
+              onPress={(context) => saveReading(context, bpm)}
             />
           )}
           <Button isSmall variant="text" label={t('common.discard')} onPress={onClose} />

@@ -3,7 +3,6 @@ import { ListRow } from '@Components/ListRow';
 import { ChoiceSheet } from '@Components/Sheet';
 import { CATEGORIES } from '@Constants/categories';
 import { useOpenSheet, useTranslate } from '@Contexts/contexts';
-import { useRunAction } from '@Hooks/useRunAction';
 import { useNavigation } from '@react-navigation/native';
 import { useLastExportText } from '@Screens/Data/hooks/useLastExportText';
 import { deleteAllData } from '@UseCases/Data/deleteAllData';
@@ -11,7 +10,6 @@ import { deleteAllData } from '@UseCases/Data/deleteAllData';
 export function DataRows() {
   const t = useTranslate();
   const navigation = useNavigation();
-  const runAction = useRunAction();
   const openSheet = useOpenSheet();
   const confirmation = (
     <ChoiceSheet
@@ -19,11 +17,7 @@ export function DataRows() {
       message={t('data.deleteMessage')}
       choices={[
         { label: t('data.exportFirst'), onPress: () => navigation.navigate('Export') },
-        {
-          label: t('data.deleteConfirm'),
-          variant: 'danger',
-          onPress: () => runAction(deleteAllData),
-        },
+        { label: t('data.deleteConfirm'), variant: 'danger', onPress: deleteAllData },
       ]}
     />
   );

@@ -15,7 +15,6 @@ import { countsAsPlanned } from '@Domain/Scores/integrity';
 import type { LocalDate } from '@Domain/Time/localDate';
 import { usePlanActions } from '@Hooks/usePlanActions';
 import { useQuery, useToday } from '@Hooks/useQuery';
-import { useRunAction } from '@Hooks/useRunAction';
 import { useShowUndoToast } from '@Hooks/useShowUndoToast';
 import { getBlockViewTitle } from '@Locales/blockText';
 import type { BlockView } from '@UseCases/Plan/describeBlocks';
@@ -36,7 +35,6 @@ export function DayReview({ date }: { date: LocalDate }) {
   const t = useTranslate();
   const context = useAppContext();
   const today = useToday();
-  const runAction = useRunAction();
   const openSheet = useOpenSheet();
   const showUndoToast = useShowUndoToast();
   const { changeBlockStatus } = usePlanActions();
@@ -70,11 +68,8 @@ export function DayReview({ date }: { date: LocalDate }) {
   function listDestinations(blocks: Block[]): Action[] {
     const days = describeCarryOverDates(t, listCarryOverDates(context, blocks), today);
     return [
-      {
-        label: t('shutdown.toDays', { days }),
-        onPress: () => runAction(() => carryOverWork(blocks)),
-      },
-      { label: t('shutdown.toTasks'), onPress: () => runAction(() => returnToTasks(blocks)) },
+      { label: t('shutdown.toDays', { days }), onPress: () => carryOverWork(blocks) },
+      { label: t('shutdown.toTasks'), onPress: () => returnToTasks(blocks) },
     ];
   }
 

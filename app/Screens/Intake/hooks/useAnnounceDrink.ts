@@ -1,13 +1,10 @@
 import type { Toast } from '@Components/Toast';
 import { CATEGORIES } from '@Constants/categories';
 import { useFormatter, useTranslate } from '@Contexts/contexts';
-import type { IntakeInput } from '@Domain/Intake/intakeLog';
-import { useRunAction } from '@Hooks/useRunAction';
 import { useShowUndoToast } from '@Hooks/useShowUndoToast';
-import { waitForPaint } from '@Hooks/waitForPaint';
 import type { Formatter } from '@Locales/createFormatter';
 import { joinDetails } from '@Locales/joinDetails';
-import { deleteIntakeLog, type IntakeResult, logIntake } from '@UseCases/Intake/logIntake';
+import { deleteIntakeLog, type IntakeResult } from '@UseCases/Intake/logIntake';
 import type { TFunction } from 'i18next';
 
 function describeResult(
@@ -40,15 +37,4 @@ export function useAnnounceDrink() {
     showUndoToast(describeResult(t, formatter, result), (context) =>
       deleteIntakeLog(context, result.log),
     );
-}
-
-export function useLogDrink() {
-  const runAction = useRunAction();
-  const announceDrink = useAnnounceDrink();
-  return (input: IntakeInput) =>
-    runAction(async (context) => {
-      const result = logIntake(context, input);
-      await waitForPaint();
-      announceDrink(result);
-    });
 }
