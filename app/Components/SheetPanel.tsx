@@ -3,10 +3,11 @@ import { useTheme } from '@Contexts/contexts';
 import BottomSheet from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 
 import { commonStyles } from './commonStyles';
 
-const ANIMATION = { duration: MOTION_MS };
+const ANIMATION = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
 
 function SheetHandle() {
   const { colors } = useTheme();

@@ -4,7 +4,7 @@ import { useAppContext, useTranslate } from '@Contexts/contexts';
 import type { Block, BlockStatus } from '@Domain/Plan/block';
 import type { PlanEdit } from '@Domain/Plan/dayPlan';
 import type { LocalDate } from '@Domain/Time/localDate';
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { TabParams } from '@Routes/routeParams';
 import { startFocusSession } from '@UseCases/Focus/controlSession';
 import { getBlockFocusMin } from '@UseCases/Focus/readFocusDay';
@@ -33,9 +33,12 @@ export function usePlanActions() {
   const showUndoToast = useShowUndoToast();
 
   function openTab(name: keyof TabParams, params?: TabParams['Plan']) {
-    navigation.navigate('Tabs', name === 'Plan' ? { screen: name, params } : { screen: name }, {
-      pop: true,
-    });
+    // Navigating through the stack renders both navigators twice, so a tab screen skips it.
+    navigation.dispatch(
+      navigation.getState()?.type === 'tab'
+        ? CommonActions.navigate(name, params)
+        : CommonActions.navigate('Tabs', { screen: name, params }, { pop: true }),
+    );
   }
 
   function announceEdit(message: string, edit: PlanEdit) {

@@ -3,8 +3,9 @@ import { SheetBackdrop } from '@Components/SheetBackdrop';
 import { Spinner } from '@Components/Spinner';
 import { useAppContext } from '@Contexts/contexts';
 import { listStatementGetters } from '@Database/preparedStatements';
+import { PLAN_DAY_RADIUS } from '@Domain/Plan/block';
 import { buildDayPlan } from '@Domain/Plan/Rebuild/buildDayPlan';
-import { padRange } from '@Domain/Time/localDate';
+import { getSingleDateRange, padRange } from '@Domain/Time/localDate';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { MoodSheet } from '@Screens/CheckIn/MoodSheet';
@@ -12,7 +13,7 @@ import { IntakeSheet } from '@Screens/Intake/IntakeSheet';
 import { BlockSheet } from '@Screens/Plan/BlockEdit/BlockSheet';
 import { TaskSheet } from '@Screens/Tasks/TaskSheet';
 import type { AppContext } from '@UseCases/context';
-import { getUpcomingRange } from '@UseCases/Day/currentDay';
+import { getToday } from '@UseCases/Day/currentDay';
 import { listHabitViews } from '@UseCases/Habits/readHabits';
 import { listCorrelations } from '@UseCases/Insights/readSeries';
 import { listBlocks } from '@UseCases/Plan/readSchedule';
@@ -60,7 +61,7 @@ function listDatabaseTasks(context: AppContext): (() => unknown)[] {
     ...chunk(listStatementGetters(), STATEMENTS_PER_TASK).map(
       (getters) => () => getters.forEach((getStatement) => getStatement(context.database)),
     ),
-    () => listBlocks(context, padRange(getUpcomingRange(context), 1)),
+    () => listBlocks(context, padRange(getSingleDateRange(getToday(context)), PLAN_DAY_RADIUS + 1)),
     () => readTaskGroups(context),
     () => listHabitViews(context),
     () => readFeatureAccess(context).hasDeepAnalytics && listCorrelations(context),

@@ -4,9 +4,10 @@ export function createChangeNotifier() {
   let revision = 0;
   return {
     getRevision: () => revision,
+    /** Listeners run in a microtask, so they see every write and navigation of one action at once. */
     notify() {
       revision += 1;
-      listeners.forEach((listener) => listener());
+      void Promise.resolve().then(() => listeners.forEach((listener) => listener()));
     },
     subscribe(listener: () => void) {
       listeners.add(listener);

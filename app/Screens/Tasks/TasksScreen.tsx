@@ -41,7 +41,7 @@ function TasksBody() {
         stickySectionHeadersEnabled={false}
         initialNumToRender={14}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={[
           commonStyles.grow,
           commonStyles.inset,

@@ -41,8 +41,8 @@ export function startDayUpdates(
       runUpdate(advanceDay);
     }),
     device.subscribeToForeground((isForeground) => {
-      // Timers stop in the background, so a pending reconciliation has to run now.
-      if (!isForeground) return reconcileLater.flush();
+      // Timers stop in the background, so the reconciliation cannot wait for its delay.
+      if (!isForeground) return runUpdate(reconcileReminders);
       changes.notify();
       refreshAll();
     }),

@@ -1,5 +1,5 @@
 import { taskRepository } from '@Database/Repositories/taskRepository';
-import { type Block, getMinuteInterval, hasEnded, isMissed } from '@Domain/Plan/block';
+import { type Block, getMinuteInterval, hasEnded, isMissed, isOpen } from '@Domain/Plan/block';
 import type { DayFrame } from '@Domain/Time/dayFrame';
 import type { Interval } from '@Domain/Time/interval';
 import type { LocalDate } from '@Domain/Time/localDate';
@@ -15,7 +15,7 @@ export interface BlockView {
   isMissed: boolean;
   /** Set when the task has several blocks on the date. `number` starts at 1. */
   part: { number: number; count: number } | null;
-  /** Set when the task is due on or before the date. */ dueDate: LocalDate | null;
+  /** Set when the block is open and its task is due on or before the date. */ dueDate: LocalDate | null;
   isToday: boolean;
 }
 
@@ -25,7 +25,9 @@ export function describeBlocks(context: AppContext, frame: DayFrame, blocks: Blo
   const isToday = frame.date === getToday(context);
   return blocks.map((block) => {
     const dueDate =
-      block.taskId && taskRepository.findById(context.database, block.taskId)?.dueDate;
+      isOpen(block) &&
+      block.taskId &&
+      taskRepository.findById(context.database, block.taskId)?.dueDate;
     const parts = blocks.filter(
       ({ taskId, replanned }) => taskId !== null && taskId === block.taskId && !replanned,
     );
