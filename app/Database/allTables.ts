@@ -1,6 +1,7 @@
 import { count, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { mapValues } from 'es-toolkit';
+import { getTableConfig } from 'drizzle-orm/sqlite-core';
+import { mapValues, sortBy } from 'es-toolkit';
 
 import type { Database } from './database';
 import { invalidateAllTables } from './readCache';
@@ -36,5 +37,8 @@ export function insertMissingRows(database: Database, rowsByTable: Partial<Table
 
 export function clearAllTables(database: Database): void {
   invalidateAllTables(database);
-  Object.values(TABLES).forEach((table) => database.delete(table).run());
+  // Referencing tables go first, so that SQLite runs no foreign key action for each of their rows.
+  sortBy(Object.values(TABLES), [(table) => -getTableConfig(table).foreignKeys.length]).forEach(
+    (table) => database.delete(table).run(),
+  );
 }
