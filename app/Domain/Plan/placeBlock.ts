@@ -41,8 +41,12 @@ export function hasCollision(block: Block, events: CalendarEvent[], nowMs: numbe
   return findCollidingEvent(block, remainingEvents) !== undefined;
 }
 
-export function countCollisions(blocks: Block[], events: CalendarEvent[], nowMs: number): number {
-  return blocks.filter((block) => hasCollision(block, events, nowMs)).length;
+export function listCollidingBlocks(
+  blocks: Block[],
+  events: CalendarEvent[],
+  nowMs: number,
+): Block[] {
+  return blocks.filter((block) => hasCollision(block, events, nowMs));
 }
 
 function findShiftObstacle(block: Block, frame: DayFrame): Obstacle | null {

@@ -2,7 +2,7 @@ import type { CalendarEvent } from '@Domain/Calendar/calendarEvent';
 import { calculateIntakeTotals, isLateCaffeine } from '@Domain/Intake/intakeTotals';
 import { isOpen } from '@Domain/Plan/block';
 import { countNewlyMissed, type RebuildSummary } from '@Domain/Plan/dayPlan';
-import { countCollisions } from '@Domain/Plan/placeBlock';
+import { listCollidingBlocks } from '@Domain/Plan/placeBlock';
 import { isLateEvening, resolveClockTime } from '@Domain/Time/dayFrame';
 import { containsPoint, type Interval } from '@Domain/Time/interval';
 import { toDayMinute } from '@Domain/Time/timeZone';
@@ -69,7 +69,7 @@ export function selectSignal(input: SignalInput): SignalName {
   const dayShare = (nowMin - frame.wakeMin) / (frame.bedtimeMin - frame.wakeMin);
 
   return selectFirstMatch([
-    ['collision', isDaytime && countCollisions(blocks, events, nowMs) > 0],
+    ['collision', isDaytime && listCollidingBlocks(blocks, events, nowMs).length > 0],
     ['lateCaffeine', recentCaffeineLogs.some((log) => isLateCaffeine(log, goals, frame))],
     ['overCap', recentCaffeineLogs.length > 0 && intake.isOverCap],
     ['lowHrv', isMorning && hasLowHrv(recovery)],

@@ -8,7 +8,7 @@ import {
   usesHighDemandBudget,
 } from '@Domain/Plan/block';
 import { countNewlyMissed } from '@Domain/Plan/dayPlan';
-import { hasCollision } from '@Domain/Plan/placeBlock';
+import { listCollidingBlocks } from '@Domain/Plan/placeBlock';
 import { countsAsPlanned } from '@Domain/Scores/integrity';
 import { hasOverlap } from '@Domain/Time/interval';
 import { getSingleDateRange, type LocalDate } from '@Domain/Time/localDate';
@@ -58,7 +58,7 @@ export function readTimeline(context: AppContext, date: LocalDate) {
     doneCount: countedBlocks.filter(({ done }) => done).length,
     missedCount: countNewlyMissed(blocks, summary, nowMs),
     /** The blocks under a calendar event that a rebuild can move. */
-    collidingIds: blocks.filter((block) => hasCollision(block, events, nowMs)).map(({ id }) => id),
+    collidingIds: listCollidingBlocks(blocks, events, nowMs).map(({ id }) => id),
   };
 }
 

@@ -2,7 +2,7 @@ import { moodLogRepository } from '@Database/Repositories/moodLogRepository';
 import { calculateIntakeTotals } from '@Domain/Intake/intakeTotals';
 import { isOpen } from '@Domain/Plan/block';
 import { countNewlyMissed } from '@Domain/Plan/dayPlan';
-import { countCollisions } from '@Domain/Plan/placeBlock';
+import { listCollidingBlocks } from '@Domain/Plan/placeBlock';
 import { calculateBodyBattery } from '@Domain/Scores/bodyBattery';
 import type { DayRecords } from '@Domain/Scores/dayRecords';
 import { calculateIntegrity, countsAsPlanned, sumFocusMin } from '@Domain/Scores/integrity';
@@ -62,7 +62,7 @@ export function readTodayOverview(context: AppContext) {
     recovery,
     forecast,
     missedCount: countNewlyMissed(blocks, summary, nowMs),
-    collisionCount: countCollisions(blocks, events, nowMs),
+    collisionCount: listCollidingBlocks(blocks, events, nowMs).length,
     hasPlan: day.hasPlan,
     battery: calculateBodyBattery(recovery, blocks, floorToStep(nowMs, MINUTE_MS)),
     integrity: calculateIntegrity(day),
