@@ -115,6 +115,7 @@ export function ShutdownScreen() {
       </StatRow>
       <Disclaimer />
       <DayReview date={date} />
+      <SectionHeader title={t('shutdown.rateEnergy')} />
       <RatingField scale="energy" value={energy} onChange={setEnergy} />
       <NextDayPreview date={shiftDate(date, 1)} />
     </Screen>

@@ -39,7 +39,7 @@ function TasksBody() {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         stickySectionHeadersEnabled={false}
-        initialNumToRender={14}
+        initialNumToRender={12}
         maxToRenderPerBatch={4}
         windowSize={3}
         contentContainerStyle={[

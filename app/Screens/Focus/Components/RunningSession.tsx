@@ -1,6 +1,7 @@
 import { Button } from '@Components/Button';
 import { ProgressRing } from '@Components/Charts/ProgressRing';
 import { commonStyles } from '@Components/commonStyles';
+import { CenterGlow } from '@Components/Glow';
 import { Notice } from '@Components/Notice';
 import { Screen } from '@Components/Screen';
 import { ChoiceSheet } from '@Components/Sheet';
@@ -20,7 +21,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { endFocusSession, setFocusPaused } from '@UseCases/Focus/controlSession';
 import { findBlock } from '@UseCases/Plan/readSchedule';
 import { clamp } from 'es-toolkit';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 const MIN_RING_SIZE = 180;
 const MAX_RING_SIZE = 284;
@@ -34,20 +35,23 @@ function Countdown({ session }: { session: ActiveSession }) {
   const { text, remainingShare } = useCountdown(session);
   const size = clamp(height * 0.32, MIN_RING_SIZE, Math.min(MAX_RING_SIZE, width - 64));
   return (
-    <ProgressRing progress={remainingShare} size={size} strokeWidth={12}>
-      <Text
-        role="timer"
-        preset={size < LARGE_TIMER_RING_SIZE ? 'display' : 'timer'}
-        maxFontSizeMultiplier={1}
-      >
-        {text}
-      </Text>
-      <Text color={session.isPaused ? 'amber' : 'secondary'} isCompact>
-        {session.isPaused
-          ? t('focus.paused')
-          : t('focus.ofDuration', { duration: formatDuration(session.plannedMin) })}
-      </Text>
-    </ProgressRing>
+    <View style={commonStyles.centered}>
+      {!session.isPaused && <CenterGlow size={Math.min(width, 1.5 * size)} />}
+      <ProgressRing progress={remainingShare} size={size} strokeWidth={12}>
+        <Text
+          role="timer"
+          preset={size < LARGE_TIMER_RING_SIZE ? 'display' : 'timer'}
+          maxFontSizeMultiplier={1}
+        >
+          {text}
+        </Text>
+        <Text color={session.isPaused ? 'amber' : 'secondary'} isCompact>
+          {session.isPaused
+            ? t('focus.paused')
+            : t('focus.ofDuration', { duration: formatDuration(session.plannedMin) })}
+        </Text>
+      </ProgressRing>
+    </View>
   );
 }
 

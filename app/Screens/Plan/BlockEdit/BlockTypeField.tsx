@@ -3,15 +3,17 @@ import { Row } from '@Components/Stack';
 import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { CATEGORIES } from '@Constants/categories';
-import { MIN_TOUCH_SIZE } from '@Constants/layout';
-import { useTranslate } from '@Contexts/contexts';
+import { MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
+import { useTheme, useTranslate } from '@Contexts/contexts';
 import { BLOCK_TYPES, type BlockType } from '@Domain/Plan/block';
 import { useIsNarrow } from '@Hooks/useContentWidth';
 import type { FieldProps } from '@Hooks/useValidatedForm';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 export function BlockTypeField({ value, onChange }: FieldProps<BlockType>) {
   const t = useTranslate();
+  const { tones } = useTheme();
+  const glowStyle = { boxShadow: `0 0 12px 4px ${tones[CATEGORIES[value].tone].tint}` };
   const badgeSize = useIsNarrow() ? 42 : 48;
   return (
     <Row role="radiogroup" aria-label={t('block.type')} gap={0} justify="space-between">
@@ -24,12 +26,14 @@ export function BlockTypeField({ value, onChange }: FieldProps<BlockType>) {
           onPress={() => onChange(type)}
           style={styles.option}
         >
-          <IconBadge
-            isRound
-            category={CATEGORIES[type]}
-            size={badgeSize}
-            isFilled={type === value}
-          />
+          <View style={[styles.badge, type === value && glowStyle]}>
+            <IconBadge
+              isRound
+              category={CATEGORIES[type]}
+              size={badgeSize}
+              isFilled={type === value}
+            />
+          </View>
           <Text preset="small" color={type === value ? 'text' : 'secondary'} isCompact>
             {t(`block.types.${type}`)}
           </Text>
@@ -40,5 +44,6 @@ export function BlockTypeField({ value, onChange }: FieldProps<BlockType>) {
 }
 
 const styles = StyleSheet.create({
+  badge: { borderRadius: RADIUS.pill },
   option: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center', gap: 4 },
 });

@@ -95,14 +95,14 @@ export function WeekCard({
           </View>
         ))}
       </Row>
-      <Row>
+      <View>
         <Text preset="headline" color="onPrimary">
           Daycrest
         </Text>
-        <Text preset="small" color="onPrimary" style={styles.disclaimer}>
+        <Text preset="small" color="onPrimary">
           {t('common.disclaimer')}
         </Text>
-      </Row>
+      </View>
     </GradientCard>
   );
 }
@@ -110,5 +110,4 @@ export function WeekCard({
 const styles = StyleSheet.create({
   bar: { alignSelf: 'stretch', marginHorizontal: 2, borderRadius: 8 },
   figure: { flexGrow: 1, minWidth: '26%', padding: 8, paddingRight: 5, borderRadius: RADIUS.tile },
-  disclaimer: { flex: 1, textAlign: 'right' },
 });
