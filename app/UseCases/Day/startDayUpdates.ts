@@ -23,7 +23,10 @@ export function startDayUpdates(
   };
   const reconcileLater = debounce(() => runUpdate(reconcileReminders), RECONCILE_DELAY_MS);
   // Each batch notifies of its change, which schedules the next batch.
-  const recalculateLater = debounce(() => runUpdate(recalculateStaleScores), STALE_SCORE_DELAY_MS);
+  const recalculateLater = debounce(
+    () => requestIdleCallback(() => runUpdate(recalculateStaleScores)),
+    STALE_SCORE_DELAY_MS,
+  );
   const refreshAll = () => {
     recalculateLater();
     runUpdate(refreshEntitlement);

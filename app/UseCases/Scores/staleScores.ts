@@ -16,7 +16,7 @@ import { getToday } from '@UseCases/Day/currentDay';
 
 import { recalculateScores } from './recalculateScores';
 /** Keeps one batch shorter than a few frames. */
-const BATCH_DAY_COUNT = 21;
+const BATCH_DAY_COUNT = 14;
 
 function getStaleRange({ store }: AppContext): DateRange | undefined {
   return store.getState().flags.staleScoreRange;
