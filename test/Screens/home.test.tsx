@@ -89,6 +89,17 @@ test('a ticked block shows its check mark before it leaves the list', async () =
   expect(getControl('Mark “Report” as done', 'checkbox')).toBeChecked();
 });
 
+test('Full plan returns to today after Plan showed another date', async () => {
+  await renderHome();
+  await pressControl('Full plan');
+  await pressControl('Wednesday, 13 January', 'radio');
+  await pressControl('Home', 'tab');
+
+  await pressControl('Full plan');
+
+  expect(getControl('Tuesday, 12 January', 'radio')).toBeChecked();
+});
+
 test('two quick logs within one frame are both stored', async () => {
   await renderHome();
 

@@ -81,7 +81,6 @@ function HabitActions({
           fill
           variant="danger"
           label={t('common.delete')}
-
           onPress={() => openSheet(confirmation)}
         />
       </Row>

@@ -54,6 +54,7 @@ const DayButton = memo(function DayButton({
     if (state === 'done') void changeStatus(date, 'open');
     else changeState('done', () => changeStatus(date, 'done'));
   }
+
   return (
     <Touchable
       isDimmed={false}
