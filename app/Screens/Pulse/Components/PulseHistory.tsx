@@ -5,6 +5,7 @@ import { ListRow } from '@Components/ListRow';
 import { SectionHeader } from '@Components/SectionHeader';
 import { CATEGORIES } from '@Constants/categories';
 import { useFormatter, useTranslate } from '@Contexts/contexts';
+import type { PulseReading } from '@Domain/Pulse/pulseReading';
 import { useQuery } from '@Hooks/useQuery';
 import { joinDetails } from '@Locales/joinDetails';
 import {
@@ -12,9 +13,37 @@ import {
   listPulseReadings,
   savePulseReading,
 } from '@UseCases/Pulse/pulseReadings';
-import { useState } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, useState } from 'react';
 
 const PAGE_SIZE = 5;
+
+/** Compared by value, since a `reading` loses its identity when its index in the list changes. */
+const ReadingRow = memo(function ReadingRow({
+  reading,
+  timeText,
+}: {
+  reading: PulseReading;
+  timeText: string;
+}) {
+  const t = useTranslate();
+  const title = t('units.bpm', { value: reading.bpm });
+  return (
+    <ListRow
+      category={CATEGORIES.pulse}
+      title={title}
+      subtitle={joinDetails([timeText, t(`pulse.qualities.${reading.quality}`)])}
+      trailing={
+        <DeleteEntryButton
+          title={title}
+          entry={reading}
+          deleteEntry={deletePulseReading}
+          restoreEntry={savePulseReading}
+        />
+      }
+    />
+  );
+}, isEqual);
 
 export function PulseHistory() {
   const t = useTranslate();
@@ -26,28 +55,13 @@ export function PulseHistory() {
     <>
       <SectionHeader title={t('pulse.history')} />
       <ListCard>
-        {readings.slice(0, visibleCount).map((reading) => {
-          const title = t('units.bpm', { value: reading.bpm });
-          return (
-            <ListRow
-              key={reading.id}
-              category={CATEGORIES.pulse}
-              title={title}
-              subtitle={joinDetails([
-                formatDateTime(Date.parse(reading.ts)),
-                t(`pulse.qualities.${reading.quality}`),
-              ])}
-              trailing={
-                <DeleteEntryButton
-                  title={title}
-                  entry={reading}
-                  deleteEntry={deletePulseReading}
-                  restoreEntry={savePulseReading}
-                />
-              }
-            />
-          );
-        })}
+        {readings.slice(0, visibleCount).map((reading) => (
+          <ReadingRow
+            key={reading.id}
+            reading={reading}
+            timeText={formatDateTime(Date.parse(reading.ts))}
+          />
+        ))}
         {readings.length > visibleCount && (
           <Button
             isSmall
