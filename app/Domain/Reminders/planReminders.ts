@@ -73,6 +73,8 @@ function planShutdownReminders({
     kind: 'shutdown',
     trigger: { type: 'daily', hour: Math.floor(clockMin / HOUR_MIN), minute: clockMin % HOUR_MIN },
   };
+  if (!isTodayClosed && silentInterval === null) return [daily];
+
   const shutdownMin = resolveClockTime(today, settings.shutdownTime);
   const todayMs = toInstantMs(today, shutdownMin);
   const occurrencesMs = range(isTodayClosed ? 1 : -1, DATED_SHUTDOWN_DAY_COUNT).map((dayOffset) =>
