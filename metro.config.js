@@ -5,8 +5,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const APP_DIRECTORY = join(__dirname, 'app');
 
-// Start-up needs none of these paths. Their imports stay eager, so `useIdlePreload` evaluates a
-// whole screen or the whole planner by reading one export.
+// Start-up needs few modules under these paths. Their imports stay eager, so `useIdlePreload`
+// evaluates a whole screen or the whole planner by reading one export.
 const EAGER_PATH_PATTERNS = [
   /^Screens\/(?!Home\/|Plan\/)/,
   /^Screens\/Plan\/BlockEdit\//,

@@ -15,7 +15,8 @@ export interface BlockView {
   isMissed: boolean;
   /** Set when the task has several blocks on the date. `number` starts at 1. */
   part: { number: number; count: number } | null;
-  /** Set when the block is open and its task is due on or before the date. */ dueDate: LocalDate | null;
+  /** Set when the block is open and its task is due on or before the date. */
+  dueDate: LocalDate | null;
   isToday: boolean;
 }
 
