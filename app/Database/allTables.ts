@@ -4,9 +4,8 @@ import { getTableConfig } from 'drizzle-orm/sqlite-core';
 import { mapValues, sortBy } from 'es-toolkit';
 
 import type { Database } from './database';
-import { invalidateAllTables } from './readCache';
 import * as schema from './schema';
-import { createBulkInsert } from './statements';
+import { clearTable, createBulkInsert } from './statements';
 
 export type TableName = keyof typeof schema;
 export type TableRows = { [Name in TableName]: (typeof schema)[Name]['$inferSelect'][] };
@@ -36,9 +35,8 @@ export function insertMissingRows(database: Database, rowsByTable: Partial<Table
 }
 
 export function clearAllTables(database: Database): void {
-  invalidateAllTables(database);
   // Referencing tables go first, so that SQLite runs no foreign key action for each of their rows.
   sortBy(Object.values(TABLES), [(table) => -getTableConfig(table).foreignKeys.length]).forEach(
-    (table) => database.delete(table).run(),
+    (table) => clearTable(database, table),
   );
 }

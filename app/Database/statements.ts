@@ -94,3 +94,9 @@ export function createDelete(table: SQLiteTable, keyColumn: SQLiteColumn) {
     getStatement(database).run({ key });
   };
 }
+
+/** Leaves the cached results of referencing tables to the caller. */
+export function clearTable(database: Database, table: SQLiteTable): void {
+  invalidateTable(database, table);
+  database.delete(table).run();
+}

@@ -3,9 +3,9 @@ import { SheetBackdrop } from '@Components/SheetBackdrop';
 import { Spinner } from '@Components/Spinner';
 import { useAppContext } from '@Contexts/contexts';
 import { listStatementGetters } from '@Database/preparedStatements';
-import { PLAN_DAY_RADIUS } from '@Domain/Plan/block';
+import { getPlanRange } from '@Domain/Plan/block';
 import { buildDayPlan } from '@Domain/Plan/Rebuild/buildDayPlan';
-import { getSingleDateRange, padRange } from '@Domain/Time/localDate';
+import { padRange } from '@Domain/Time/localDate';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { MoodSheet } from '@Screens/CheckIn/MoodSheet';
@@ -61,7 +61,7 @@ function listDatabaseTasks(context: AppContext): (() => unknown)[] {
     ...chunk(listStatementGetters(), STATEMENTS_PER_TASK).map(
       (getters) => () => getters.forEach((getStatement) => getStatement(context.database)),
     ),
-    () => listBlocks(context, padRange(getSingleDateRange(getToday(context)), PLAN_DAY_RADIUS + 1)),
+    () => listBlocks(context, padRange(getPlanRange(getToday(context)), 1)),
     () => readTaskGroups(context),
     () => listHabitViews(context),
     () => readFeatureAccess(context).hasDeepAnalytics && listCorrelations(context),

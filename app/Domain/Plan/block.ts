@@ -1,4 +1,10 @@
 import type { Interval } from '@Domain/Time/interval';
+import {
+  type DateRange,
+  getSingleDateRange,
+  type LocalDate,
+  padRange,
+} from '@Domain/Time/localDate';
 import { toDayMinute, toTimestamp, type ZonedDate } from '@Domain/Time/timeZone';
 import { MINUTE_MS } from '@Domain/Time/units';
 import {
@@ -181,4 +187,9 @@ export function markAsEdited(block: Block): Block {
     placementReason: null,
     requestedStart: null,
   };
+}
+
+/** Returns the dates that Plan offers, before and after `today`. */
+export function getPlanRange(today: LocalDate): DateRange {
+  return padRange(getSingleDateRange(today), PLAN_DAY_RADIUS);
 }

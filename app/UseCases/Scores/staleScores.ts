@@ -1,13 +1,11 @@
 import { invalidateAllTables } from '@Database/readCache';
-import { PLAN_DAY_RADIUS } from '@Domain/Plan/block';
+import { getPlanRange } from '@Domain/Plan/block';
 import {
   countDaysBetween,
   type DateRange,
   getEnclosingRange,
-  getSingleDateRange,
   getTrailingRange,
   type LocalDate,
-  padRange,
   shiftDate,
 } from '@Domain/Time/localDate';
 import { flagsSlice } from '@Store/flagsSlice';
@@ -42,7 +40,7 @@ export function commitHistoryChange(
   firstDate: LocalDate,
   write: () => void,
 ): void {
-  const recentRange = padRange(getSingleDateRange(getToday(context)), PLAN_DAY_RADIUS);
+  const recentRange = getPlanRange(getToday(context));
   if (firstDate < recentRange.firstDate)
     queueStaleRange(context, { firstDate, lastDate: shiftDate(recentRange.firstDate, -1) });
   commitChanges(context, () => {

@@ -11,10 +11,10 @@ import { Sheet } from '@Components/Sheet';
 import { Row } from '@Components/Stack';
 import { CATEGORIES } from '@Constants/categories';
 import { useAppContext, useTranslate } from '@Contexts/contexts';
-import { type Block, BLOCK_TYPE_DEFAULTS, PLAN_DAY_RADIUS } from '@Domain/Plan/block';
+import { type Block, BLOCK_TYPE_DEFAULTS, getPlanRange } from '@Domain/Plan/block';
 import { blockInputSchema } from '@Domain/Plan/blockInput';
 import { type ClockTime, countMinutesBetween, shiftClockTime } from '@Domain/Time/clockTime';
-import { getSingleDateRange, getWeekday, type LocalDate, padRange } from '@Domain/Time/localDate';
+import { getWeekday, type LocalDate } from '@Domain/Time/localDate';
 import { useToday } from '@Hooks/useQuery';
 import { useValidatedForm } from '@Hooks/useValidatedForm';
 import { suggestBlockInput, toBlockInput } from '@UseCases/Plan/blockDefaults';
@@ -131,7 +131,7 @@ export function BlockSheet({ date, block, tappedMin }: BlockSheetProps) {
       {!block?.habitId && (
         <DateField
           label={t('block.day')}
-          limits={padRange(getSingleDateRange(today), PLAN_DAY_RADIUS)}
+          limits={getPlanRange(today)}
           {...form.bindField('date')}
         />
       )}

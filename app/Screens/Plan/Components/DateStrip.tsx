@@ -3,14 +3,8 @@ import { Caption, Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS } from '@Constants/layout';
 import { useFormatter, useTheme } from '@Contexts/contexts';
-import { PLAN_DAY_RADIUS } from '@Domain/Plan/block';
-import {
-  getSingleDateRange,
-  listDates,
-  type LocalDate,
-  padRange,
-  parseLocalDate,
-} from '@Domain/Time/localDate';
+import { getPlanRange } from '@Domain/Plan/block';
+import { listDates, type LocalDate, parseLocalDate } from '@Domain/Time/localDate';
 import { clamp } from 'es-toolkit';
 import { memo, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -73,7 +67,7 @@ export function DateStrip({ today, selectedDate, onSelect }: DateStripProps) {
   const dayWidth = useWindowDimensions().width / VISIBLE_DAY_COUNT;
   const scrollRef = useRef<ScrollView>(null);
   const wasShown = useWasShown();
-  const dates = listDates(padRange(getSingleDateRange(today), PLAN_DAY_RADIUS));
+  const dates = listDates(getPlanRange(today));
   const firstVisibleIndex = clamp(
     dates.indexOf(selectedDate) - 3,
     0,
